@@ -1,0 +1,3 @@
+export const billingSchemas = {};
+
+export interface BillingResults {}

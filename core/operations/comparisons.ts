@@ -1,0 +1,3 @@
+export const comparisonSchemas = {};
+
+export interface ComparisonResults {}

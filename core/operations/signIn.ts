@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { SIGN_IN_CODE_LENGTH } from '../limits';
+import { localeSchema } from './fields';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'email-invalid')
+  .pipe(z.email('email-invalid'));
+
+export const signInCodeSchema = z
+  .string()
+  .transform(code => code.replace(/[\s-]/g, ''))
+  .pipe(
+    z
+      .string()
+      .length(SIGN_IN_CODE_LENGTH, 'code-malformed')
+      .regex(/^\d+$/, 'code-malformed'),
+  );
+
+export const signInSchemas = {
+  requestSignInCode: z.object({ email: emailSchema, locale: localeSchema }),
+  verifySignInCode: z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    locale: localeSchema,
+  }),
+};
+
+export interface SignInResults {
+  requestSignInCode: null;
+  verifySignInCode: { customToken: string };
+}

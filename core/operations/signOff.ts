@@ -1,0 +1,5 @@
+export const sharedSignOffSchemas = {};
+
+export const ownerSignOffSchemas = {};
+
+export interface SignOffResults {}

@@ -1,0 +1,4 @@
+export interface Sms {
+  /** `phoneNumber` is in E.164 format. */
+  sendText(phoneNumber: string, text: string): Promise<void>;
+}

@@ -1,0 +1,35 @@
+import type { FileRecord } from '../../../core/records/base';
+import { deriveId } from '../database/ids';
+
+/** A version record, or its three identifying fields. */
+export type VersionIdentity = FileRecord;
+
+/** Keys reach reviewers, so they contain a digest of the owner's id and not the id. */
+export function getAccountPrefix(ownerId: string): string {
+  return `accounts/${deriveId('storage', ownerId)}/`;
+}
+
+export function getFilePrefix(ownerId: string, fileId: string): string {
+  return `${getAccountPrefix(ownerId)}files/${fileId}/`;
+}
+
+export function getVersionPrefix(version: VersionIdentity): string {
+  return `${getFilePrefix(version.ownerId, version.fileId)}versions/${version.id}/`;
+}
+
+/** The only kind of key that an upload URL covers. */
+export function getStagingKey(ownerId: string, uploadId: string): string {
+  return `staging/${getAccountPrefix(ownerId)}${uploadId}`;
+}
+
+/** For anything that may be shown to every holder of the share link. */
+export function getImageKey(version: VersionIdentity, name: string): string {
+  return `${getVersionPrefix(version)}images/${name}`;
+}
+
+const IMAGE_KEY_PATTERN =
+  /^accounts\/[\w-]+\/files\/[\w-]+\/versions\/[\w-]+\/images(\/[\w-]+)+(\.[a-z]+)?$/;
+
+export function isImageKey(key: string): boolean {
+  return IMAGE_KEY_PATTERN.test(key);
+}

@@ -1,0 +1,60 @@
+const TEST_TIMEOUT_MS = 60_000;
+
+// Packages published only as ES modules or as untranspiled source.
+const NODE_PACKAGES_TO_TRANSFORM = [
+  'get-port',
+  'nodemailer',
+  'p-limit',
+  'yocto-queue',
+];
+const APP_PACKAGES_TO_TRANSFORM = [
+  '@?react-native[^/]*',
+  '@dr.pogodin',
+  '@formatjs',
+  '@react-navigation',
+  '@shopify',
+  'lucide-react-native',
+  'nanoid',
+];
+
+function ignoreAllExcept(packageNames) {
+  return [`/node_modules/(?!(.*/)?(${packageNames.join('|')})/)`];
+}
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
+    modulePathIgnorePatterns: ['<rootDir>/(.cache|dist)/'],
+    transform: { '\\.m?[jt]sx?$': '@swc/jest' },
+    transformIgnorePatterns: ignoreAllExcept(NODE_PACKAGES_TO_TRANSFORM),
+  };
+}
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/(.cache|dist)/'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/app/setup.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: ignoreAllExcept(APP_PACKAGES_TO_TRANSFORM),
+  };
+}
+
+module.exports = {
+  testTimeout: TEST_TIMEOUT_MS,
+  projects: [
+    createNodeProject('unit'),
+    {
+      ...createNodeProject('server'),
+      globalSetup: '<rootDir>/__tests__/support/startEmulators.ts',
+      globalTeardown: '<rootDir>/__tests__/support/stopEmulators.ts',
+    },
+    createAppProject('ios'),
+    createAppProject('android'),
+  ],
+};
