@@ -1,0 +1,41 @@
+import escapeHtml from 'escape-html';
+import type { Request, Response } from 'express';
+import { getTranslator } from '../translations';
+import { LOGO_SVG } from './logo';
+import { sendDocument } from './sendDocument';
+import type { Site } from './site';
+import { getRequestLocale } from './translations';
+
+const STEPS = ['signIn', 'openSettings', 'confirm'] as const;
+const SECTIONS = ['removedData', 'subscription'] as const;
+
+/** Google Play requires a public page that explains account deletion. */
+export function sendDeleteAccountPage(
+  site: Site,
+  request: Request,
+  response: Response,
+): void {
+  const locale = getRequestLocale(request);
+  const t = getTranslator(locale, 'reviewer');
+  const title = t('deleteAccount.title');
+  const description = t('deleteAccount.introduction');
+  const steps = STEPS.map(
+    step => `<li>${escapeHtml(t(`deleteAccount.steps.${step}`))}</li>`,
+  );
+  const sections = SECTIONS.map(
+    section => `<h2>${escapeHtml(t(`deleteAccount.${section}.title`))}</h2>
+<p>${escapeHtml(t(`deleteAccount.${section}.body`))}</p>`,
+  );
+  sendDocument(site, response, {
+    locale,
+    title,
+    description,
+    imageOrigin: null,
+    bodyHtml: `<main class="article">${LOGO_SVG}
+<h1>${escapeHtml(title)}</h1>
+<p>${escapeHtml(description)}</p>
+<ol>${steps.join('')}</ol>
+${sections.join('')}
+</main>`,
+  });
+}
