@@ -1,1 +1,1 @@
-export {};
+export { verifyPurchase } from './verifyPurchase';
