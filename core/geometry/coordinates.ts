@@ -1,0 +1,39 @@
+import type { Point, Rect } from './types';
+
+// A page point is normalized to 0–1. A screen point is in density-independent
+// pixels from the viewport's origin. A frame is the page's rectangle on screen.
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function toScreenPoint(point: Point, frame: Rect): Point {
+  'worklet';
+  return { x: frame.x + point.x * frame.w, y: frame.y + point.y * frame.h };
+}
+
+/** The result is outside 0–1 when `point` is outside the page. */
+export function toPagePoint(point: Point, frame: Rect): Point {
+  'worklet';
+  return { x: (point.x - frame.x) / frame.w, y: (point.y - frame.y) / frame.h };
+}
+
+export function clampToPage(point: Point): Point {
+  'worklet';
+  return { x: clamp(point.x, 0, 1), y: clamp(point.y, 0, 1) };
+}
+
+export function isOnPage(point: Point): boolean {
+  'worklet';
+  return point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
+}
+
+export function getBoundingRect(points: readonly Point[]): Rect {
+  'worklet';
+  const xValues = points.map(point => point.x);
+  const yValues = points.map(point => point.y);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, w: Math.max(...xValues) - x, h: Math.max(...yValues) - y };
+}
