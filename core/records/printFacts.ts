@@ -24,3 +24,13 @@ export interface PrintFacts {
   hasOverprint: boolean;
   usesCmyk: boolean;
 }
+
+export const EMPTY_PRINT_FACTS: PrintFacts = {
+  trimSize: null,
+  bleedPt: null,
+  lowResolutionImages: [],
+  unembeddedFonts: [],
+  spotInks: [],
+  hasOverprint: false,
+  usesCmyk: false,
+};
