@@ -24,8 +24,8 @@ export const reviewSchemas = {
 export interface ReviewResults {
   getReviewSnapshot: ReviewSnapshot;
   getVersionContent: ReviewVersionContent;
-  /** Null when nothing changed since `cursor`. */
-  pollReviewChanges: ReviewChanges | null;
+  /** Null when nothing changed since `cursor`. After `stale-cursor`, load a new snapshot. */
+  pollReviewChanges: ReviewChanges | 'stale-cursor' | null;
   setReviewerName: ReviewerIdentity;
   recordVersionView: null;
 }

@@ -1,1 +1,4 @@
-export {};
+export { addComment } from './addComment';
+export { deleteComment } from './deleteComment';
+export { editComment } from './editComment';
+export { setThreadResolved } from './setThreadResolved';

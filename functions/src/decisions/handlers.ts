@@ -1,1 +1,3 @@
-export {};
+export { recordExternalDecision } from './recordExternalDecision';
+export { setRejectionAside } from './setRejectionAside';
+export { submitDecision } from './submitDecision';

@@ -1,1 +1,2 @@
-export {};
+export { getTiles } from './getTiles';
+export { signImageUrls } from './signImageUrls';

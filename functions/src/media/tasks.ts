@@ -1,1 +1,1 @@
-export {};
+export { renderTiles } from './renderTiles';
