@@ -1,0 +1,61 @@
+import DataLoader from 'dataloader';
+import { createClientId } from '../../core/clientId';
+import { MAX_KEYS_PER_SIGNING_REQUEST } from '../../core/limits';
+import type {
+  OperationClient,
+  OwnerOperationName,
+} from '../../core/operations';
+import type { FileUploader } from '../services/device';
+import type { MediaStore } from '../services/mediaStore';
+
+/** Long enough to collect the image keys of one screen into one request. */
+const SIGNING_BATCH_WINDOW_MS = 15;
+
+export function createRemoteMediaStore(
+  callOperation: OperationClient<OwnerOperationName>,
+  uploadFile: FileUploader,
+): MediaStore {
+  const urlLoader = new DataLoader<string, string>(
+    async keys => {
+      const signedObjects = await callOperation('signImageUrls', {
+        keys: [...keys],
+      });
+      return signedObjects.map(signedObject => signedObject.url);
+    },
+    {
+      // Signed URLs expire.
+      cache: false,
+      maxBatchSize: MAX_KEYS_PER_SIGNING_REQUEST,
+      batchScheduleFn: dispatch =>
+        setTimeout(dispatch, SIGNING_BATCH_WINDOW_MS),
+    },
+  );
+
+  async function discardUpload(uploadId: string): Promise<void> {
+    await callOperation('discardUpload', { uploadId });
+  }
+
+  return {
+    async putOriginal(file, target, options) {
+      const { uploadId, ...destination } = await callOperation(
+        'reserveUpload',
+        {
+          clientId: createClientId(),
+          target,
+          originalName: file.name ?? '',
+          sizeBytes: file.sizeBytes,
+        },
+      );
+      try {
+        await uploadFile(file, destination, options);
+        return await callOperation('completeUpload', { uploadId });
+      } catch (error) {
+        // If this fails too, the next upload replaces the reservation.
+        await discardUpload(uploadId).catch(() => undefined);
+        throw error;
+      }
+    },
+    getPageUrl: imageKey => urlLoader.load(imageKey),
+    delete: discardUpload,
+  };
+}
