@@ -1,0 +1,106 @@
+import {
+  hashKey,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import type {
+  OwnerCollectionName,
+  OwnerCollections,
+} from '../../core/records/collections';
+import type { Backend, RecordQuery } from '../services/backend';
+import type { Unsubscribe } from '../services/device';
+
+/** Keeps one backend listener per observed query and writes its results to the query cache. */
+export interface RecordListeners {
+  /** Starts or restarts the listener, and resolves with its first result. */
+  startListener<Name extends OwnerCollectionName>(
+    query: RecordQuery<Name>,
+    signal: AbortSignal,
+  ): Promise<OwnerCollections[Name][]>;
+  isListening(queryKey: QueryKey): boolean;
+  /** Doubles the listener's limit, unless its result is already complete. */
+  loadMore<Name extends OwnerCollectionName>(
+    query: RecordQuery<Name>,
+  ): Promise<void>;
+}
+
+export function getRecordsKey<Name extends OwnerCollectionName>(
+  query: RecordQuery<Name> | null,
+): QueryKey {
+  return ['records', query?.collection, query];
+}
+
+export function createRecordListeners(
+  backend: Pick<Backend, 'watchRecords'>,
+  queryClient: QueryClient,
+): RecordListeners {
+  const unsubscribeByHash = new Map<string, Unsubscribe>();
+  const extendedLimitByHash = new Map<string, number>();
+
+  function stopListener(queryHash: string): void {
+    unsubscribeByHash.get(queryHash)?.();
+    unsubscribeByHash.delete(queryHash);
+  }
+
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const isUnobserved =
+      type === 'observerRemoved' && query.getObserversCount() === 0;
+    if (isUnobserved || type === 'removed') {
+      stopListener(query.queryHash);
+      extendedLimitByHash.delete(query.queryHash);
+    }
+  });
+
+  return {
+    startListener(query, signal) {
+      const queryKey = getRecordsKey(query);
+      const queryHash = hashKey(queryKey);
+      const limit = extendedLimitByHash.get(queryHash) ?? query.limit;
+      stopListener(queryHash);
+      signal.addEventListener('abort', () => stopListener(queryHash));
+
+      return new Promise((resolve, reject) => {
+        let hasResolved = false;
+        const unsubscribe = backend.watchRecords(
+          { ...query, limit },
+          records => {
+            if (hasResolved) {
+              queryClient.setQueryData(queryKey, records);
+            } else {
+              hasResolved = true;
+              resolve(records);
+            }
+          },
+          error => {
+            stopListener(queryHash);
+            if (hasResolved) {
+              void queryClient.invalidateQueries({ queryKey, exact: true });
+            } else {
+              reject(error);
+            }
+          },
+        );
+        unsubscribeByHash.set(queryHash, unsubscribe);
+      });
+    },
+
+    isListening: queryKey => unsubscribeByHash.has(hashKey(queryKey)),
+
+    // One growing listener stays consistent when records move between pages.
+    // Doubling keeps the total reads linear in the number of records shown.
+    async loadMore(query) {
+      const queryKey = getRecordsKey(query);
+      const queryHash = hashKey(queryKey);
+      const limit = extendedLimitByHash.get(queryHash) ?? query.limit;
+      const state = queryClient.getQueryState<unknown[]>(queryKey);
+      if (
+        limit &&
+        state?.fetchStatus === 'idle' &&
+        state.data?.length === limit
+      ) {
+        extendedLimitByHash.set(queryHash, limit * 2);
+        await queryClient.refetchQueries({ queryKey, exact: true });
+      }
+    },
+  };
+}

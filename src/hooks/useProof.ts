@@ -1,0 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Page, ProofFile, Version } from '../../core/records/proofs';
+import { getFileQuery } from '../api/files';
+import { getPagesQuery, getVersionsQuery } from '../api/versions';
+import { useRecord, useRecords } from './useRecords';
+
+/** `data` is null when the file has been deleted. */
+export function useFile(fileId: string): UseQueryResult<ProofFile | null> {
+  return useRecord(getFileQuery(fileId));
+}
+
+/** Oldest first, including a processing or failed version. */
+export function useVersions(fileId: string): UseQueryResult<Version[]> {
+  return useRecords(getVersionsQuery(fileId));
+}
+
+/** In page order. Idle while `versionId` is missing. */
+export function usePages(
+  versionId: string | null | undefined,
+): UseQueryResult<Page[]> {
+  return useRecords(versionId ? getPagesQuery(versionId) : null);
+}

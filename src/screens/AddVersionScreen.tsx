@@ -1,0 +1,3 @@
+export default function AddVersionScreen(): null {
+  return null;
+}

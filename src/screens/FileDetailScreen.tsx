@@ -1,0 +1,3 @@
+export default function FileDetailScreen(): null {
+  return null;
+}

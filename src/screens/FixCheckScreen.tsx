@@ -1,0 +1,3 @@
+export default function FixCheckScreen(): null {
+  return null;
+}

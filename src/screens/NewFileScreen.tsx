@@ -1,0 +1,3 @@
+export default function NewFileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SignOffScreen(): null {
+  return null;
+}

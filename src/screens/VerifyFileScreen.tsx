@@ -1,0 +1,3 @@
+export default function VerifyFileScreen(): null {
+  return null;
+}
