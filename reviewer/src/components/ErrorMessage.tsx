@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ErrorCode } from '../../../core/errors';
+import { translateError } from '../../../core/i18n/translateError';
+
+interface ErrorMessageProps {
+  code: ErrorCode | null;
+  id?: string;
+}
+
+export function ErrorMessage({ code, id }: ErrorMessageProps): ReactNode {
+  const { t } = useTranslation('errors');
+  return (
+    code && (
+      <p id={id} className="error-message" role="alert">
+        {translateError(t, code)}
+      </p>
+    )
+  );
+}
