@@ -1,0 +1,4 @@
+export const LOGO_VIEW_BOX = '0 0 64 64';
+export const CROP_MARKS_PATH =
+  'M14 3v7M3 14h7M50 3v7M54 14h7M14 54v7M3 50h7M50 54v7M54 50h7';
+export const TICK_PATH = 'M20 33l8.5 8.5L45 23';
