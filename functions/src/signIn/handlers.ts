@@ -1,1 +1,2 @@
-export {};
+export { requestSignInCode } from './requestSignInCode';
+export { verifySignInCode } from './verifySignInCode';
