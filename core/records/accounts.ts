@@ -29,4 +29,8 @@ export interface Entitlement extends OwnedRecord {
   platform: StorePlatform;
   expiresAt: EpochMillis;
   active: boolean;
+  /** When the store lookup behind this record began. */
+  verifiedAt: EpochMillis;
+  /** The entitlement of the purchase that superseded this one. */
+  replacedById: string | null;
 }

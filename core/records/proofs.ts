@@ -43,6 +43,8 @@ export interface DecisionSummary {
 
 export interface Version extends FileRecord, DecisionSummary {
   number: number;
+  uploadId: string;
+  /** The staging key until a render job has copied the upload. */
   originalKey: string;
   originalName: string;
   /** Lowercase hex digest of the original; null until ready. */
@@ -54,6 +56,8 @@ export interface Version extends FileRecord, DecisionSummary {
   /** The PDF that an Office original was converted to. */
   convertedPdfKey: string | null;
   renderState: RenderState;
+  /** Null unless `renderState` is `failed`. */
+  failedAt: EpochMillis | null;
   /** 0 until the renderer has opened the file. */
   pageCount: number;
   renderedPageCount: number;
@@ -82,11 +86,16 @@ export interface Page extends FileRecord, PageDimensions {
   printFacts: PrintFacts;
 }
 
-/** A quota reservation, kept after a refusal until the owner dismisses the notice. */
+/**
+ * A quota reservation. A completed one makes repeated requests idempotent; a
+ * refused one is the owner's notice, until dismissed.
+ */
 export interface Upload extends OwnedRecord {
-  state: 'reserved' | 'refused';
+  state: 'reserved' | 'completed' | 'refused';
   /** The file that the upload creates or adds a version to. */
   targetFileId: string;
+  targetVersionId: string;
+  createsFile: boolean;
   fileName: string;
   originalName: string;
   sizeBytes: number;

@@ -1,1 +1,11 @@
-export {};
+export { deleteAccount } from '../deletion/deleteAccount';
+export { completeUpload } from '../uploads/completeUpload';
+export { discardUpload } from '../uploads/discardUpload';
+export { reserveUpload } from '../uploads/reserveUpload';
+export { archiveFile } from './archiveFile';
+export { deleteFailedVersion } from './deleteFailedVersion';
+export { deleteFile } from './deleteFile';
+export { regenerateLink } from './regenerateLink';
+export { renameFile } from './renameFile';
+export { restoreFile } from './restoreFile';
+export { retryVersion } from './retryVersion';

@@ -1,3 +1,4 @@
+import { SIGNED_URL_TTL_MS } from '../../../core/limits';
 import type { EpochMillis } from '../../../core/records/base';
 
 export interface ObjectInfo {
@@ -29,4 +30,10 @@ export interface ObjectStore {
    * so that repeated calls return the same URL and browsers can cache it.
    */
   signDownload(key: string, attachmentName?: string): Promise<string>;
+}
+
+const SIGNING_INTERVAL_MS = SIGNED_URL_TTL_MS / 3;
+
+export function getDownloadSigningTime(): EpochMillis {
+  return Math.floor(Date.now() / SIGNING_INTERVAL_MS) * SIGNING_INTERVAL_MS;
 }
