@@ -1,1 +1,1 @@
-export {};
+export { compareVersions } from './compareVersions';

@@ -1,1 +1,1 @@
-export {};
+export { storeDiffResults } from './storeDiffResults';

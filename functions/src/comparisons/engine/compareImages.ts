@@ -1,0 +1,73 @@
+import type { Point, Rect } from '../../../../core/geometry/types';
+import type { ChangeRegion } from '../../../../core/records/comparisons';
+import type { RgbaImage } from '../../rendering/types';
+import { alignBitmaps } from './alignBitmaps';
+import { createBitmap, extendBitmap, type Bitmap } from './bitmap';
+import {
+  createBlockGrid,
+  findDifferingBlocks,
+  listSetIndexes,
+  type BlockGrid,
+} from './blockGrid';
+import { createChangeMask, type ChangeMask } from './changeMask';
+import { findCoherentChanges } from './findCoherentChanges';
+import { findColorChanges } from './findColorChanges';
+import { findRegions } from './findRegions';
+import { findShapeChanges } from './findShapeChanges';
+import { createContrastReader } from './localContrast';
+
+export interface ImageDifference {
+  /** Position of A's origin in B, in pixels. */
+  offset: Point;
+  mask: ChangeMask;
+  changedRatio: number;
+  regions: ChangeRegion[];
+}
+
+/** The grid spans both pages, so that artwork present in only one of them is compared too. */
+function overlayBitmaps(
+  bitmapA: Bitmap,
+  bitmapB: Bitmap,
+  offset: Point,
+): { grid: BlockGrid; pageB: Rect } {
+  const x = Math.min(0, offset.x);
+  const y = Math.min(0, offset.y);
+  const w = Math.max(bitmapB.width, offset.x + bitmapA.width) - x;
+  const h = Math.max(bitmapB.height, offset.y + bitmapA.height) - y;
+  const grid = createBlockGrid({
+    wordsA: extendBitmap(bitmapA, { x: x - offset.x, y: y - offset.y, w, h }),
+    wordsB: extendBitmap(bitmapB, { x, y, w, h }),
+    width: w,
+    height: h,
+  });
+  return { grid, pageB: { x: -x, y: -y, w: bitmapB.width, h: bitmapB.height } };
+}
+
+function findChangedBlocks(grid: BlockGrid, isExact: boolean): Set<number> {
+  const differingBlocks = findDifferingBlocks(grid);
+  const readContrast = createContrastReader(grid);
+  return new Set([
+    ...findShapeChanges(grid, differingBlocks, readContrast),
+    ...findColorChanges(grid, differingBlocks, readContrast),
+    ...findCoherentChanges(grid, differingBlocks, isExact),
+  ]);
+}
+
+/** Compares two opaque images whose artwork is at the same scale. Their sizes may differ. */
+export function compareImages(
+  imageA: RgbaImage,
+  imageB: RgbaImage,
+): ImageDifference {
+  const bitmapA = createBitmap(imageA);
+  const bitmapB = createBitmap(imageB);
+  const { offset, isExact } = alignBitmaps(bitmapA, bitmapB);
+  const { grid, pageB } = overlayBitmaps(bitmapA, bitmapB, offset);
+  const mask = createChangeMask(grid, findChangedBlocks(grid, isExact), pageB);
+  const changedCells = listSetIndexes(mask.cells);
+  return {
+    offset,
+    mask,
+    changedRatio: changedCells.length / mask.cells.length,
+    regions: findRegions(changedCells, mask),
+  };
+}

@@ -1,0 +1,86 @@
+import { getBlue, getGreen, getRed } from './bitmap';
+import { getBlockBounds, type BlockGrid } from './blockGrid';
+import { findConnectedComponents } from './connectedComponents';
+
+/** Net difference over absolute difference: near 0 for noise or movement, 1 for added ink. */
+const MIN_COHERENCE = 0.8;
+/** Summed over the RGB channels, per differing pixel. */
+const MIN_MEAN_DIFFERENCE = 9;
+const MIN_TOTAL_DIFFERENCE = 300;
+
+interface DifferenceSummary {
+  netDifference: number;
+  absoluteDifference: number;
+  pixelCount: number;
+  /** Only one row or column differs, as when a renderer snaps an edge to the next pixel. */
+  isSingleLine: boolean;
+}
+
+function summarizeDifferences(
+  grid: BlockGrid,
+  blockIndexes: number[],
+): DifferenceSummary {
+  const { wordsA, wordsB, width, height } = grid;
+  const net = { red: 0, green: 0, blue: 0 };
+  const extent = { minX: width, maxX: 0, minY: height, maxY: 0 };
+  let absoluteDifference = 0;
+  let pixelCount = 0;
+  for (const blockIndex of blockIndexes) {
+    const { left, top, right, bottom } = getBlockBounds(grid, blockIndex);
+    for (let y = top; y < bottom; y++) {
+      for (let x = left; x < right; x++) {
+        const wordA = wordsA[y * width + x];
+        const wordB = wordsB[y * width + x];
+        if (wordA === wordB) {
+          continue;
+        }
+        const red = getRed(wordB) - getRed(wordA);
+        const green = getGreen(wordB) - getGreen(wordA);
+        const blue = getBlue(wordB) - getBlue(wordA);
+        net.red += red;
+        net.green += green;
+        net.blue += blue;
+        absoluteDifference += Math.abs(red) + Math.abs(green) + Math.abs(blue);
+        pixelCount++;
+        extent.minX = Math.min(extent.minX, x);
+        extent.maxX = Math.max(extent.maxX, x);
+        extent.minY = Math.min(extent.minY, y);
+        extent.maxY = Math.max(extent.maxY, y);
+      }
+    }
+  }
+  return {
+    netDifference: Math.abs(net.red) + Math.abs(net.green) + Math.abs(net.blue),
+    absoluteDifference,
+    pixelCount,
+    isSingleLine: extent.minX === extent.maxX || extent.minY === extent.maxY,
+  };
+}
+
+function isCoherentChange(grid: BlockGrid, blockIndexes: number[]): boolean {
+  const { netDifference, absoluteDifference, pixelCount, isSingleLine } =
+    summarizeDifferences(grid, blockIndexes);
+  return (
+    !isSingleLine &&
+    netDifference >= MIN_TOTAL_DIFFERENCE &&
+    netDifference >= MIN_MEAN_DIFFERENCE * pixelCount &&
+    netDifference >= MIN_COHERENCE * absoluteDifference
+  );
+}
+
+/**
+ * Finds edits below the noise tolerances, such as a heavier rule or slightly
+ * recolored small text, by their differences all having the same sign. Noise
+ * can do that locally, so a pair that is not exact is tested only as a whole.
+ */
+export function findCoherentChanges(
+  grid: BlockGrid,
+  differingBlocks: number[],
+  isExact: boolean,
+): number[] {
+  const gridSize = { width: grid.columnCount, height: grid.rowCount };
+  const groups = isExact
+    ? findConnectedComponents(differingBlocks, gridSize)
+    : [differingBlocks];
+  return groups.filter(group => isCoherentChange(grid, group)).flat();
+}
