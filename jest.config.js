@@ -10,7 +10,6 @@ const NODE_PACKAGES_TO_TRANSFORM = [
 const APP_PACKAGES_TO_TRANSFORM = [
   '@?react-native[^/]*',
   '@dr.pogodin',
-  '@formatjs',
   '@react-navigation',
   '@shopify',
   'lucide-react-native',
