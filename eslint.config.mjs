@@ -35,7 +35,7 @@ function restrictImports(files, directories, libraries = []) {
   };
 }
 
-const toolingDirectories = ['dev', 'bench', 'e2e', '__tests__'];
+const toolingDirectories = ['dev', 'bench', 'tools', 'e2e', '__tests__'];
 const outsideApp = [...toolingDirectories, 'functions', 'reviewer'];
 
 export default defineConfig(
@@ -63,7 +63,7 @@ export default defineConfig(
   {
     files: [
       'App.tsx',
-      '{src,core,dev,bench}/**/*.{ts,tsx}',
+      '{src,core,dev,bench,tools}/**/*.{ts,tsx}',
       '{functions,reviewer}/src/**/*.{ts,tsx}',
     ],
     extends: [typescript.configs.recommendedTypeCheckedOnly],

@@ -1,10 +1,9 @@
-import limitConcurrency from 'p-limit';
+import { forEachConcurrently } from '../concurrency';
 import { getCollection, getRecords } from '../database/collections';
 import type { ApiServices } from '../services';
 import { sendFileNotifications } from './sendFileNotifications';
 
 const MAX_NOTIFICATIONS_PER_RUN = 5000;
-const MAX_CONCURRENT_MAILS = 4;
 
 /** The interval of the scheduled sweep is the batching window. */
 export async function sendDueNotifications(
@@ -17,10 +16,7 @@ export async function sendDueNotifications(
   const filesById = new Map(
     getRecords(snapshot).map(pending => [pending.fileId, pending]),
   );
-  const runLimited = limitConcurrency(MAX_CONCURRENT_MAILS);
-  await Promise.all(
-    [...filesById.values()].map(file =>
-      runLimited(() => sendFileNotifications(services, file)),
-    ),
+  await forEachConcurrently([...filesById.values()], file =>
+    sendFileNotifications(services, file),
   );
 }

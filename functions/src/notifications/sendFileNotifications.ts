@@ -4,6 +4,7 @@ import { getCollection } from '../database/collections';
 import { readRecordsById } from '../database/readRecordsById';
 import { withTaskLease } from '../onDemand/withTaskLease';
 import type { ApiServices } from '../services';
+import { getVendorErrorCode } from '../vendorErrors';
 import { composeDigest } from './composeDigest';
 import type { PendingNotification } from './pendingNotification';
 
@@ -55,7 +56,7 @@ export async function sendFileNotifications(
     // An SMTP error's message contains the recipient's address.
     logWarning('Notification delivery failed', {
       fileId: file.fileId,
-      errorCode: (error as { code?: unknown }).code,
+      errorCode: getVendorErrorCode(error),
     });
   }
 }
