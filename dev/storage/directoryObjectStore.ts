@@ -6,14 +6,13 @@ import {
   SIGNED_URL_TTL_MS,
   UPLOAD_RESERVATION_TTL_MS,
 } from '../../core/limits';
-import type {
-  ObjectInfo,
-  ObjectStore,
+import {
+  getDownloadSigningTime,
+  type ObjectInfo,
+  type ObjectStore,
 } from '../../functions/src/storage/objectStore';
 import { buildSignedUrl } from './signedUrls';
 import { PARTIAL_SUFFIX, writeAtomically } from './writeAtomically';
-
-const SIGNING_INTERVAL_MS = SIGNED_URL_TTL_MS / 3;
 
 export interface DirectoryStoreConfig {
   directory: string;
@@ -86,12 +85,10 @@ export function createDirectoryObjectStore({
     },
 
     signDownload(key, attachmentName = '') {
-      const signedAt =
-        Math.floor(Date.now() / SIGNING_INTERVAL_MS) * SIGNING_INTERVAL_MS;
       const url = buildSignedUrl(baseUrl, secret, {
         method: 'GET',
         key,
-        expiresAt: String(signedAt + SIGNED_URL_TTL_MS),
+        expiresAt: String(getDownloadSigningTime() + SIGNED_URL_TTL_MS),
         sizeBytes: '',
         attachmentName,
       });

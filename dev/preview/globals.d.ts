@@ -1,0 +1,8 @@
+import type { DevEndpoints } from '../endpoints';
+
+declare global {
+  interface Window {
+    /** Set by /dev/endpoints.js. */
+    devEndpoints: DevEndpoints;
+  }
+}
