@@ -46,6 +46,14 @@ export function getDraftMark(draft: Draft): Mark | null {
   return draft.markHistory.at(-1) ?? null;
 }
 
+export function hasDraftContent(draft: Draft): boolean {
+  return (
+    draft.text !== '' ||
+    draft.markHistory.length > 0 ||
+    Object.keys(draft.replyTextsByThreadId).length > 0
+  );
+}
+
 export function getDraftTarget(draft: Draft): CommentTarget {
   const mark = getDraftMark(draft);
   return mark ? { type: 'mark', mark } : { type: 'file' };

@@ -1,5 +1,5 @@
 import type { PageDimensions } from '../records/proofs';
-import { clamp } from './coordinates';
+import { clamp, getRectCenter, toScreenRect } from './coordinates';
 import type { Rect, Size } from './types';
 
 /** Independent of viewport and page size, so it survives a resize and two panes can share it. */
@@ -93,11 +93,26 @@ export function getRectCamera(rect: Rect, layout: PageLayout): Camera {
   return clampCamera(
     {
       zoom: Math.min(zoom, Math.max(POINT_ZOOM, getMaxZoom(layout) / 3)),
-      x: rect.x + rect.w / 2,
-      y: rect.y + rect.h / 2,
+      ...getRectCenter(rect),
     },
     layout,
   );
+}
+
+/** Keeps the zoom, and centers the normalized `rect` unless it is already in view. */
+export function getRevealCamera(
+  rect: Rect,
+  layout: PageLayout,
+  camera: Camera,
+): Camera {
+  'worklet';
+  const frame = getPageFrame(clampCamera(camera, layout), layout);
+  const { x, y, w, h } = toScreenRect(rect, frame);
+  const { width, height } = layout.viewport;
+  if (x >= 0 && y >= 0 && x + w <= width && y + h <= height) {
+    return camera;
+  }
+  return clampCamera({ zoom: camera.zoom, ...getRectCenter(rect) }, layout);
 }
 
 /** Interpolates the frame linearly, so a zoom's focal point stays fixed throughout. */

@@ -3,6 +3,8 @@ import type { Point, Rect } from './types';
 // A page point is normalized to 0–1. A screen point is in density-independent
 // pixels from the viewport's origin. A frame is the page's rectangle on screen.
 
+export const FULL_PAGE_RECT: Rect = { x: 0, y: 0, w: 1, h: 1 };
+
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
@@ -11,6 +13,12 @@ export function clamp(value: number, min: number, max: number): number {
 export function toScreenPoint(point: Point, frame: Rect): Point {
   'worklet';
   return { x: frame.x + point.x * frame.w, y: frame.y + point.y * frame.h };
+}
+
+export function toScreenRect(rect: Rect, frame: Rect): Rect {
+  'worklet';
+  const { x, y } = toScreenPoint(rect, frame);
+  return { x, y, w: rect.w * frame.w, h: rect.h * frame.h };
 }
 
 /** The result is outside 0–1 when `point` is outside the page. */
@@ -27,6 +35,11 @@ export function clampToPage(point: Point): Point {
 export function isOnPage(point: Point): boolean {
   'worklet';
   return point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
+}
+
+export function getRectCenter({ x, y, w, h }: Rect): Point {
+  'worklet';
+  return { x: x + w / 2, y: y + h / 2 };
 }
 
 export function getBoundingRect(points: readonly Point[]): Rect {

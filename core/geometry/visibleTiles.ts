@@ -1,7 +1,12 @@
 import { MAX_TILES_PER_REQUEST, TILE_SIZE_PX } from '../limits';
 import type { PageDimensions } from '../records/proofs';
-import { clampToPage, toPagePoint } from './coordinates';
-import { getLevelSize, getMaxTileLevel, type TileAddress } from './tileGrid';
+import { clampToPage, getBoundingRect, toPagePoint } from './coordinates';
+import {
+  getLevelSize,
+  getMaxTileLevel,
+  getTileBounds,
+  type TileAddress,
+} from './tileGrid';
 import type { Rect, Size } from './types';
 
 /** Upscaling below this factor is not visible, so it does not justify the next level. */
@@ -40,6 +45,22 @@ export function getVisibleTiles(
   const columns = getTileIndexes(start.x * width, end.x * width);
   const rows = getTileIndexes(start.y * height, end.y * height);
   return rows.flatMap(row => columns.map(column => ({ level, column, row })));
+}
+
+/** The normalized area that `tiles` cover. */
+export function getTilesRect(
+  page: PageDimensions,
+  tiles: readonly TileAddress[],
+): Rect {
+  const corners = tiles.flatMap(tile => {
+    const { width, height } = getLevelSize(page, tile.level);
+    const { x, y, w, h } = getTileBounds(page, tile);
+    return [
+      { x: x / width, y: y / height },
+      { x: (x + w) / width, y: (y + h) / height },
+    ];
+  });
+  return getBoundingRect(corners);
 }
 
 /** Splits `tiles` into the inputs of successive `getTiles` requests. */

@@ -1,0 +1,54 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import type { TileAddress } from '../../../core/geometry/tileGrid';
+import type { Rect, Size } from '../../../core/geometry/types';
+import { getVisibleTiles } from '../../../core/geometry/visibleTiles';
+import { MINUTE_MS } from '../../../core/limits';
+import type { Page } from '../../../core/records/proofs';
+import { createTileLoader } from '../../api/tiles';
+import { useCache } from '../../context/CacheContext';
+import { useServices } from '../../context/ServicesContext';
+
+export interface LoadedTile extends TileAddress {
+  uri: string;
+}
+
+/** The system may purge a cached file, so its URI is resolved again after this time. */
+const TILE_STALE_TIME_MS = 5 * MINUTE_MS;
+
+/** The downloaded tiles that cover the viewport. The previous set stays until the next is complete. */
+export function useDetailTiles(
+  page: Page,
+  frame: Rect | null,
+  viewport: Size,
+): LoadedTile[] {
+  const { backend } = useServices();
+  const { imageCache, queryClient } = useCache();
+  const tileLoader = useMemo(
+    () => createTileLoader(backend, page.versionId, page.index),
+    [backend, page.versionId, page.index],
+  );
+
+  function loadTile(tile: TileAddress): Promise<LoadedTile> {
+    return queryClient.fetchQuery({
+      queryKey: ['tile', page.id, tile],
+      queryFn: async () => {
+        const { key, url } = await tileLoader.load(tile);
+        return { ...tile, uri: await imageCache.resolveUri(key, url) };
+      },
+      staleTime: TILE_STALE_TIME_MS,
+    });
+  }
+
+  const tiles = frame
+    ? getVisibleTiles(page, frame, viewport, PixelRatio.get())
+    : [];
+  const { data } = useQuery({
+    queryKey: ['tiles', page.id, tiles],
+    queryFn: () => Promise.all(tiles.map(loadTile)),
+    placeholderData: keepPreviousData,
+    retry: false,
+  });
+  return data ?? [];
+}
