@@ -1,3 +1,4 @@
+import { PIN_SIZE } from '../../../core/geometry/markPaths';
 import {
   colors,
   MAX_CONTENT_WIDTH,
@@ -23,7 +24,11 @@ function formatGroup<Value>(
 /** The shared theme as CSS custom properties, such as `--color-text-secondary`. */
 export function formatThemeVariables(): string {
   const formatPixels = (value: number): string => `${value}px`;
-  const sizes = { target: MIN_TOUCH_TARGET, content: MAX_CONTENT_WIDTH };
+  const sizes = {
+    target: MIN_TOUCH_TARGET,
+    content: MAX_CONTENT_WIDTH,
+    pin: PIN_SIZE,
+  };
   const declarations = [
     ...formatGroup('color', colors, String),
     ...formatGroup('radius', radii, formatPixels),

@@ -1,11 +1,14 @@
 import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
 
 interface DialogProps {
   title: string;
   onClose: () => void;
   onSubmit: () => void;
-  /** Buttons that stay visible while the content scrolls. */
-  actions: ReactNode;
+  /** The button beside Cancel. */
+  action: ReactNode;
   children: ReactNode;
 }
 
@@ -14,9 +17,10 @@ export function Dialog({
   title,
   onClose,
   onSubmit,
-  actions,
+  action,
   children,
 }: DialogProps): ReactNode {
+  const { t } = useTranslation();
   const titleId = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
 
@@ -29,7 +33,7 @@ export function Dialog({
     return () => dialog.close();
   }, []);
 
-  return (
+  return createPortal(
     <dialog
       ref={dialogRef}
       className="dialog"
@@ -49,8 +53,12 @@ export function Dialog({
           </h2>
           {children}
         </div>
-        <div className="button-row">{actions}</div>
+        <div className="button-row">
+          <Button onClick={onClose}>{t('actions.cancel')}</Button>
+          {action}
+        </div>
       </form>
-    </dialog>
+    </dialog>,
+    document.body,
   );
 }

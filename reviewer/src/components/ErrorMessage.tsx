@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ErrorCode } from '../../../core/errors';
+import { getErrorCode, type ErrorCode } from '../../../core/errors';
 import { translateError } from '../../../core/i18n/translateError';
 
 interface ErrorMessageProps {
@@ -17,4 +17,13 @@ export function ErrorMessage({ code, id }: ErrorMessageProps): ReactNode {
       </p>
     )
   );
+}
+
+interface RequestErrorProps {
+  error: Error | null;
+  id?: string;
+}
+
+export function RequestError({ error, id }: RequestErrorProps): ReactNode {
+  return <ErrorMessage id={id} code={error && getErrorCode(error)} />;
 }

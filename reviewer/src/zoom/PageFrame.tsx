@@ -1,9 +1,10 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewPage } from '../../../core/records/review';
 import { useImageUrl } from '../api/useImageUrl';
 import { Button } from '../components/Button';
 import { Spinner } from '../components/Spinner';
+import { markPageOpened } from '../review/openedPages';
 import { ImageLayer } from './ImageLayer';
 import { PagePreloader } from './PagePreloader';
 import { TileLayer } from './TileLayer';
@@ -31,6 +32,12 @@ export function PageFrame({ page, children }: PageFrameProps): ReactNode {
     applyFrame();
     return viewport.state.subscribe(applyFrame);
   }, [viewport]);
+
+  useEffect(() => {
+    if (image.status === 'loaded') {
+      markPageOpened(page);
+    }
+  }, [image.status, page]);
 
   return (
     <>

@@ -7,11 +7,17 @@ import {
   type Camera,
   type PageLayout,
 } from '../../../core/geometry/camera';
-import { isZoomedIn, zoomCamera } from '../../../core/geometry/cameraGestures';
+import {
+  isZoomedIn,
+  panCamera,
+  zoomCamera,
+} from '../../../core/geometry/cameraGestures';
+import { clamp, toScreenPoint } from '../../../core/geometry/coordinates';
 import type { Point, Rect, Size } from '../../../core/geometry/types';
 import type { CameraStore } from './cameraStore';
 
 export const ZOOM_STEP = 1.6;
+const PAN_TO_POINT_MARGIN = 48;
 
 export interface ViewportState {
   /** The page's rectangle, in pixels from the viewport's origin. */
@@ -88,6 +94,20 @@ export class Viewport {
   /** `rect` is normalized to the page. */
   zoomToRect(rect: Rect): void {
     this.animateCamera((_camera, layout) => getRectCamera(rect, layout));
+  }
+
+  /** Pans by the least amount that brings `pagePoint` into view. */
+  panToPoint(pagePoint: Point): void {
+    const getOffset = (position: number, length: number): number =>
+      clamp(position, PAN_TO_POINT_MARGIN, length - PAN_TO_POINT_MARGIN) -
+      position;
+    this.moveCamera((camera, layout) => {
+      const { x, y } = toScreenPoint(pagePoint, getPageFrame(camera, layout));
+      return panCamera(camera, layout, {
+        x: getOffset(x, layout.viewport.width),
+        y: getOffset(y, layout.viewport.height),
+      });
+    });
   }
 
   zoomToFit(): void {
