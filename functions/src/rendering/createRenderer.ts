@@ -9,7 +9,7 @@ import { loadRaster } from './encodeRaster';
 import { identifyFile } from './identifyFile';
 import { openImageSource } from './images/openImageSource';
 import { getFullViewport, type PageSource } from './pageSource';
-import { openPdfSource } from './pdf/openPdfSource';
+import { openPdfSource } from './openPdfSource';
 import { renderPages } from './renderPages';
 import { renderTiles } from './renderTiles';
 import type { DocumentRenderer, OpenDocument } from './types';
@@ -59,7 +59,7 @@ export function createRenderer({
       return toOpenDocument(
         kind === 'pdf' || kind === 'ai'
           ? await openPdfSource(pool, inputPath, kind)
-          : await openImageSource(inputPath, kind),
+          : await openImageSource(pool, inputPath, kind),
       );
     },
     close: () => pool.close(),

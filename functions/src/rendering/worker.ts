@@ -1,12 +1,10 @@
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 import { AppError, type ErrorCode } from '../../../core/errors';
-import {
-  readPageSizes,
-  renderPdfPage,
-  renderPdfViewport,
-} from './pdfium/tasks';
+import { convertDeviceCmyk } from './tasks/convertDeviceCmyk';
+import { preparePdf } from './tasks/preparePdf';
+import { renderPdfRegion } from './tasks/renderPdfRegion';
 
-const tasks = { readPageSizes, renderPdfPage, renderPdfViewport };
+const tasks = { convertDeviceCmyk, preparePdf, renderPdfRegion };
 
 type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;

@@ -18,6 +18,7 @@ export interface WorkerPoolOptions {
 
 export interface WorkerPool {
   workerCount: number;
+  getIdleWorkerCount(): number;
   /** A task that times out or crashes its worker rejects as `unreadable`, and the worker is replaced. */
   runTask<Name extends TaskName>(
     name: Name,
@@ -61,6 +62,13 @@ export function createWorkerPool({
 
   return {
     workerCount,
+    getIdleWorkerCount: () =>
+      Math.max(
+        0,
+        workerCount -
+          limitConcurrency.activeCount -
+          limitConcurrency.pendingCount,
+      ),
     runTask: (name, input) => limitConcurrency(() => runTask(name, input)),
     close: async () => piscina?.destroy(),
   };

@@ -1,55 +1,51 @@
-import sharp from 'sharp';
-import { MAX_IMAGE_PIXELS } from '../../../../core/limits';
-import { EMPTY_PRINT_FACTS } from '../../../../core/records/printFacts';
 import type { ImageKind } from '../../../../core/records/proofs';
 import { throwUnreadable } from '../decodingErrors';
-import { cropImage } from '../encodeRaster';
-import { getImagePageDimensions } from '../pageDimensions';
 import {
   getFullViewport,
   type PageSource,
   type Raster,
   type Viewport,
 } from '../pageSource';
+import type { WorkerPool } from '../workerPool';
+import { convertCmykSamples } from './convertCmykSamples';
+import { decodeImage } from './decodeImage';
+import { readImagePages } from './readImagePages';
+
+// libvips already spreads one page over the cores.
+const PAGE_CONCURRENCY = 2;
 
 export async function openImageSource(
+  pool: WorkerPool,
   inputPath: string,
   kind: ImageKind,
 ): Promise<PageSource> {
-  const options = { limitInputPixels: MAX_IMAGE_PIXELS, autoOrient: true };
-  const metadata = await sharp(inputPath, options)
-    .metadata()
-    .catch(throwUnreadable);
-  const pages = [getImagePageDimensions(metadata.autoOrient, null)];
+  const pages = await readImagePages(inputPath, kind).catch(throwUnreadable);
 
   async function renderViewport(
-    page: number,
-    { size, region }: Viewport,
+    pageIndex: number,
+    viewport: Viewport,
   ): Promise<Raster> {
-    const image = sharp(inputPath, { ...options, page }).resize({
-      ...size,
-      fit: 'fill',
-    });
-    const pixels = await cropImage(image, region)
-      .ensureAlpha()
-      .raw()
-      .toBuffer()
-      .catch(throwUnreadable);
-    return { width: region.w, height: region.h, channels: 4, pixels };
+    const page = pages[pageIndex];
+    const size = { width: viewport.region.w, height: viewport.region.h };
+    const samples = await decodeImage(page, viewport).catch(throwUnreadable);
+    return page.isDeviceCmyk
+      ? convertCmykSamples(pool, samples, size)
+      : { ...size, channels: page.hasAlpha ? 4 : 3, pixels: samples };
   }
 
   return {
     kind,
-    pages,
-    pageConcurrency: 1,
+    pages: pages.map(page => page.dimensions),
+    pageConcurrency: PAGE_CONCURRENCY,
     renderViewport,
-    renderPage: async pageIndex => ({
-      raster: await renderViewport(
+    async renderPage(pageIndex) {
+      const { dimensions, printFacts } = pages[pageIndex];
+      const raster = await renderViewport(
         pageIndex,
-        getFullViewport(pages[pageIndex]),
-      ),
-      printFacts: EMPTY_PRINT_FACTS,
-    }),
+        getFullViewport(dimensions),
+      );
+      return { raster, printFacts };
+    },
     close: () => Promise.resolve(),
   };
 }

@@ -1,33 +1,40 @@
 import { readSync } from 'node:fs';
+import { NULL_PTR, type Ptr } from '@embedpdf/engine-runtime';
 import { AppError } from '../../../../core/errors';
+import { registerCallback } from './callbacks';
 import type { Pdfium } from './instance';
-import { allocateStruct } from './memory';
+import { allocateStruct, toPointer, withBuffer } from './memory';
+import { setFallbackFontsEnabled } from './substituteFonts';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+const FPDF_REMOVE_SECURITY = 4;
 
-/** A PDF that the main thread holds open. Threads share file descriptors. */
+/**
+ * The first `sizeBytes` of a file that the main thread holds open, followed by
+ * `appendedBytes`. Threads share file descriptors.
+ */
 export interface PdfFile {
   id: string;
   descriptor: number;
   sizeBytes: number;
+  appendedBytes: Uint8Array;
+  needsFallbackFonts: boolean;
 }
 
-export interface PdfiumDocument {
-  pdfium: Pdfium;
+export interface PdfiumDocument extends Pick<Pdfium, 'fn' | 'mem'> {
   fileId: string;
-  documentHandle: number;
-  formHandle: number;
+  documentHandle: Ptr;
   close(): void;
 }
 
 export interface PdfiumPage extends PdfiumDocument {
-  pageHandle: number;
+  pageHandle: Ptr;
 }
 
-// Keeping the last document open reuses its parsed fonts across pages.
 const lastDocuments = new WeakMap<Pdfium, PdfiumDocument>();
 
+/** The document stays open until the next one, so its pages share parsed fonts. */
 export function getDocument(pdfium: Pdfium, file: PdfFile): PdfiumDocument {
   const lastDocument = lastDocuments.get(pdfium);
   if (lastDocument?.fileId === file.id) {
@@ -35,6 +42,7 @@ export function getDocument(pdfium: Pdfium, file: PdfFile): PdfiumDocument {
   }
   lastDocuments.delete(pdfium);
   lastDocument?.close();
+  setFallbackFontsEnabled(pdfium, file.needsFallbackFonts);
   const document = loadDocument(pdfium, file);
   lastDocuments.set(pdfium, document);
   return document;
@@ -45,42 +53,82 @@ export function withPage<Result>(
   pageIndex: number,
   readPage: (page: PdfiumPage) => Result,
 ): Result {
-  const { pdfium, documentHandle, formHandle } = document;
-  const pageHandle = pdfium.FPDF_LoadPage(documentHandle, pageIndex);
-  if (pageHandle === 0) {
+  const { fn, documentHandle } = document;
+  const pageHandle = fn.FPDF_LoadPage(documentHandle, pageIndex);
+  if (pageHandle === NULL_PTR) {
     throw new AppError('unreadable', `FPDF_LoadPage(${pageIndex}) failed`);
   }
-  pdfium.FORM_OnAfterLoadPage(pageHandle, formHandle);
   try {
     return readPage({ ...document, pageHandle });
   } finally {
-    pdfium.FORM_OnBeforeClosePage(pageHandle, formHandle);
-    pdfium.FPDF_ClosePage(pageHandle);
+    fn.FPDF_ClosePage(pageHandle);
   }
 }
 
+/** The document as PDFium reads it: decrypted, and with its structure repaired. */
+export function saveNormalizedCopy({
+  fn,
+  mem,
+  documentHandle,
+}: PdfiumDocument): Buffer {
+  return withBuffer(mem, Uint32Array.BYTES_PER_ELEMENT, sizePointer => {
+    const pointer = fn.EPDF_SaveDocumentToOwnedBuffer(
+      documentHandle,
+      FPDF_REMOVE_SECURITY,
+      sizePointer,
+    );
+    if (pointer === NULL_PTR) {
+      throw new AppError('unreadable', 'EPDF_SaveDocumentToOwnedBuffer failed');
+    }
+    const bytes = mem.readBytes(pointer, Number(mem.peek(sizePointer, 'i32')));
+    fn.EPDF_FreeBuffer(pointer);
+    return Buffer.from(bytes.buffer);
+  });
+}
+
+function readBlock(
+  file: PdfFile,
+  position: number,
+  length: number,
+): Uint8Array {
+  const block = Buffer.alloc(length);
+  const storedLength = Math.min(length, Math.max(0, file.sizeBytes - position));
+  if (storedLength > 0) {
+    readSync(file.descriptor, block, 0, storedLength, position);
+  }
+  const start = Math.max(0, position - file.sizeBytes);
+  block.set(
+    file.appendedBytes.subarray(start, start + length - storedLength),
+    storedLength,
+  );
+  return block;
+}
+
 /** PDFium reads blocks on demand, so a large file never enters its heap whole. */
-function loadDocument(pdfium: Pdfium, file: PdfFile): PdfiumDocument {
-  const runtime = pdfium.pdfium;
-  const readBlock = runtime.addFunction(
-    (_: number, position: number, pointer: number, length: number) =>
-      Number(
-        readSync(file.descriptor, runtime.HEAPU8, pointer, length, position) ===
-          length,
-      ),
-    'iiiii',
+function loadDocument({ fn, mem, cb }: Pdfium, file: PdfFile): PdfiumDocument {
+  const getBlock = registerCallback(
+    cb,
+    4,
+    (_param, position, pointer, length) => {
+      mem.writeBytes(toPointer(pointer), readBlock(file, position, length));
+      return 1;
+    },
   );
   // FPDF_FILEACCESS: m_FileLen, m_GetBlock, m_Param
-  const fileAccess = allocateStruct(pdfium, [file.sizeBytes, readBlock, 0]);
-  const releaseFileAccess = (): void => {
-    runtime.wasmExports.free(fileAccess);
-    runtime.removeFunction(readBlock);
+  const fileAccess = allocateStruct(mem, [
+    file.sizeBytes + file.appendedBytes.length,
+    getBlock,
+    0,
+  ]);
+  const documentHandle = fn.FPDF_LoadCustomDocument(fileAccess, '');
+  const close = (): void => {
+    fn.FPDF_CloseDocument(documentHandle);
+    mem.free(fileAccess);
+    cb.dispose(getBlock);
   };
-
-  const documentHandle = pdfium.FPDF_LoadCustomDocument(fileAccess, '');
-  if (documentHandle === 0) {
-    const errorCode = pdfium.FPDF_GetLastError();
-    releaseFileAccess();
+  if (documentHandle === NULL_PTR) {
+    const errorCode = fn.FPDF_GetLastError();
+    close();
     const isLocked =
       errorCode === FPDF_ERR_PASSWORD || errorCode === FPDF_ERR_SECURITY;
     throw new AppError(
@@ -88,22 +136,5 @@ function loadDocument(pdfium: Pdfium, file: PdfFile): PdfiumDocument {
       `FPDF_LoadCustomDocument failed with error ${errorCode}`,
     );
   }
-
-  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
-  const formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(
-    documentHandle,
-    formInfo,
-  );
-  return {
-    pdfium,
-    fileId: file.id,
-    documentHandle,
-    formHandle,
-    close() {
-      pdfium.PDFiumExt_ExitFormFillEnvironment(formHandle);
-      pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
-      pdfium.FPDF_CloseDocument(documentHandle);
-      releaseFileAccess();
-    },
-  };
+  return { fn, mem, fileId: file.id, documentHandle, close };
 }

@@ -1,47 +1,53 @@
+import { NULL_PTR } from '@embedpdf/engine-runtime';
 import type { Raster, Viewport } from '../pageSource';
 import type { PdfiumPage } from './document';
 import { withBuffer } from './memory';
 
-const FPDF_BITMAP_BGR = 2;
-const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
+// `format` is FPDFBitmap_BGR or FPDFBitmap_BGRA; `color` is ARGB.
+const WHITE_PAPER = { channels: 3, format: 2, color: 0xffffffff } as const;
+const TRANSPARENT_PAPER = { channels: 4, format: 4, color: 0 } as const;
+
 export function rasterizePage(
-  { pdfium, pageHandle, formHandle }: PdfiumPage,
+  { fn, mem, pageHandle }: PdfiumPage,
   { size, region }: Viewport,
   isTransparent: boolean,
 ): Raster {
-  const channels = isTransparent ? 4 : 3;
-  const stride = region.w * channels;
-  const byteLength = stride * region.h;
-  return withBuffer(pdfium, byteLength, pointer => {
-    pdfium.pdfium.HEAPU8.fill(
-      isTransparent ? 0 : 255,
-      pointer,
-      pointer + byteLength,
-    );
-    const bitmap = pdfium.FPDFBitmap_CreateEx(
-      region.w,
-      region.h,
-      isTransparent ? FPDF_BITMAP_BGRA : FPDF_BITMAP_BGR,
+  const { channels, format, color } = isTransparent
+    ? TRANSPARENT_PAPER
+    : WHITE_PAPER;
+  const { x, y, w: width, h: height } = region;
+  const stride = width * channels;
+  return withBuffer(mem, stride * height, pointer => {
+    const bitmap = fn.FPDFBitmap_CreateEx(
+      width,
+      height,
+      format,
       pointer,
       stride,
     );
-    const renderArguments = [
+    if (bitmap === NULL_PTR) {
+      throw new RangeError(`FPDFBitmap_CreateEx(${width}, ${height}) failed`);
+    }
+    fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, color);
+    fn.FPDF_RenderPageBitmap(
       bitmap,
       pageHandle,
-      -region.x,
-      -region.y,
+      -x,
+      -y,
       size.width,
       size.height,
       0,
       FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
-    ] as const;
-    pdfium.FPDF_RenderPageBitmap(...renderArguments);
-    pdfium.FPDF_FFLDraw(formHandle, ...renderArguments);
-    pdfium.FPDFBitmap_Destroy(bitmap);
-    const pixels = pdfium.pdfium.HEAPU8.slice(pointer, pointer + byteLength);
-    return { width: region.w, height: region.h, channels, pixels };
+    );
+    fn.FPDFBitmap_Destroy(bitmap);
+    return {
+      width,
+      height,
+      channels,
+      pixels: mem.readBytes(pointer, stride * height),
+    };
   });
 }

@@ -1,0 +1,112 @@
+import { open, type FileHandle } from 'node:fs/promises';
+import type { FileKind } from '../../../core/records/proofs';
+import { joinBands, splitIntoBands } from './bands';
+import { getPdfPageDimensions } from './pageDimensions';
+import { getFullViewport, type PageSource, type Viewport } from './pageSource';
+import type { PreparedPdf } from './tasks/preparePdf';
+import type { RegionRequest, RenderedRegion } from './tasks/renderPdfRegion';
+import type { WorkerPool } from './workerPool';
+
+// Each band decodes the page's images again, so larger ones get a single worker.
+const MAX_BANDED_IMAGE_PIXELS = 20_000_000;
+
+export async function openPdfSource(
+  pool: WorkerPool,
+  inputPath: string,
+  kind: FileKind,
+): Promise<PageSource> {
+  const fileHandle = await open(inputPath);
+  try {
+    const pdf = await pool.runTask('preparePdf', {
+      descriptor: fileHandle.fd,
+      kind,
+    });
+    return createPdfSource(pool, pdf, fileHandle);
+  } catch (error) {
+    await fileHandle.close();
+    throw error;
+  }
+}
+
+function createPdfSource(
+  pool: WorkerPool,
+  { kind, file, pages }: PreparedPdf,
+  fileHandle: FileHandle,
+): PageSource {
+  const dimensions = pages.map(page => getPdfPageDimensions(page.physicalSize));
+  const runningTasks = new Set<Promise<RenderedRegion>>();
+  let isClosed = false;
+
+  // No task may outlive the descriptor, whose number the next open file reuses.
+  function runRenderTask(request: RegionRequest): Promise<RenderedRegion> {
+    if (isClosed) {
+      throw new Error('The document is closed');
+    }
+    const task = pool.runTask('renderPdfRegion', request);
+    runningTasks.add(task);
+    return task.finally(() => runningTasks.delete(task));
+  }
+
+  async function renderBands(
+    pageIndex: number,
+    { size, region }: Viewport,
+    maxBandCount: number,
+    shouldMeasureImages: boolean,
+  ): Promise<RenderedRegion> {
+    const { imagePixelCount, physicalSize } = pages[pageIndex];
+    const bands = splitIntoBands(
+      region,
+      imagePixelCount > MAX_BANDED_IMAGE_PIXELS ? 1 : maxBandCount,
+    );
+    const results = await Promise.all(
+      bands.map((band, bandIndex) =>
+        runRenderTask({
+          file,
+          pageIndex,
+          viewport: { size, region: band },
+          isTransparent: kind === 'ai',
+          measuredPageSize:
+            shouldMeasureImages && bandIndex === 0 ? physicalSize : null,
+        }),
+      ),
+    );
+    return {
+      ...results[0],
+      raster: joinBands(results.map(result => result.raster)),
+    };
+  }
+
+  return {
+    kind,
+    pages: dimensions,
+    // One page is encoded and stored while its worker draws the next.
+    pageConcurrency: 2 * pool.workerCount,
+    async renderPage(pageIndex) {
+      const { facts, trimSize, bleedPt, imagePixelCount } = pages[pageIndex];
+      const { raster, lowResolutionImages } = await renderBands(
+        pageIndex,
+        getFullViewport(dimensions[pageIndex]),
+        Math.floor(pool.workerCount / pages.length),
+        imagePixelCount > 0,
+      );
+      return {
+        raster,
+        printFacts: { ...facts, trimSize, bleedPt, lowResolutionImages },
+      };
+    },
+    async renderViewport(pageIndex, viewport) {
+      const { raster } = await renderBands(
+        pageIndex,
+        viewport,
+        pool.getIdleWorkerCount(),
+        false,
+      );
+      return raster;
+    },
+    async close() {
+      isClosed = true;
+      await Promise.allSettled(runningTasks);
+      await fileHandle.close();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  getEntry,
+  toElements,
+  toName,
+  toNumber,
+  type OptionalObject,
+} from './pdfObjects';
+
+export const PROCESS_INKS = ['Cyan', 'Magenta', 'Yellow', 'Black'];
+
+/** The inks that a color space paints with. */
+export interface InkSet {
+  /** `named` is Separation or DeviceN. `other` replaces every process ink beneath it. */
+  family: 'deviceCmyk' | 'named' | 'other';
+  inks: string[];
+}
+
+export const DEVICE_CMYK: InkSet = { family: 'deviceCmyk', inks: PROCESS_INKS };
+export const NO_INKS: InkSet = { family: 'other', inks: [] };
+
+export function getInkSet(colorSpace: OptionalObject): InkSet {
+  const [family, parameter] = toElements(colorSpace);
+  switch (toName(family)) {
+    case 'DeviceCMYK':
+      return DEVICE_CMYK;
+    case 'ICCBased':
+      return toNumber(getEntry(parameter, 'N')) === PROCESS_INKS.length
+        ? { family: 'other', inks: PROCESS_INKS }
+        : NO_INKS;
+    case 'Indexed':
+    case 'Pattern':
+      return getInkSet(parameter);
+    case 'Separation':
+    case 'DeviceN': {
+      const names = toElements(parameter).flatMap(name => toName(name) ?? []);
+      // "All" is the registration color, which marks every plate.
+      return names.includes('All')
+        ? NO_INKS
+        : { family: 'named', inks: names.filter(name => name !== 'None') };
+    }
+    default:
+      return NO_INKS;
+  }
+}
+
+export function isSpotInk(ink: string): boolean {
+  return !PROCESS_INKS.includes(ink);
+}

@@ -1,0 +1,77 @@
+import {
+  IncrementalDocumentSnapshot,
+  PDFParser,
+  PDFWriter,
+  type PDFContext,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+import type { OptionalObject } from './pdfObjects';
+
+const END_OF_STREAM = 'endstream';
+
+export interface EditablePdf {
+  context: PDFContext;
+  catalog: OptionalObject;
+  /** Add each existing object that is modified. New objects are found without this. */
+  changedRefs: Set<PDFRef>;
+  /** An incremental update to append to the parsed bytes; empty when nothing changed. */
+  serializeChanges(): Promise<Uint8Array>;
+}
+
+/**
+ * Where a stream's Length is indirect, pdf-lib looks for its end byte by byte,
+ * at about 50 MB/s. This parser uses the native search.
+ */
+class BufferParser extends PDFParser {
+  constructor(private readonly buffer: Buffer) {
+    const isForIncrementalUpdate = true;
+    super(
+      buffer,
+      Infinity,
+      false,
+      false,
+      false,
+      undefined,
+      isForIncrementalUpdate,
+    );
+  }
+
+  protected override findEndOfStreamFallback(): number {
+    const end = this.buffer.indexOf(END_OF_STREAM, this.bytes.offset());
+    if (end < 0) {
+      throw new SyntaxError(
+        `The stream at offset ${this.bytes.offset()} has no end`,
+      );
+    }
+    this.bytes.moveTo(end + END_OF_STREAM.length);
+    return end;
+  }
+}
+
+export async function parseEditablePdf(bytes: Buffer): Promise<EditablePdf> {
+  const context = await new BufferParser(bytes).parseDocument();
+  const snapshot = new IncrementalDocumentSnapshot(
+    context.largestObjectNumber,
+    new Set(),
+    bytes.length,
+    context.pdfFileDetails.prevStartXRef,
+    context,
+  );
+  const changedRefs = new Set<PDFRef>();
+  return {
+    context,
+    catalog: context.lookup(context.trailerInfo.Root),
+    changedRefs,
+    async serializeChanges() {
+      if (changedRefs.size === 0) {
+        return new Uint8Array();
+      }
+      snapshot.markRefsForSave([...changedRefs]);
+      return PDFWriter.forContextWithSnapshot(
+        context,
+        Infinity,
+        snapshot,
+      ).serializeToBuffer();
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { PDFDict, PDFName, type PDFRef } from '@cantoo/pdf-lib';
+import type { PrintFacts } from '../../../../core/records/printFacts';
+import { isSpotInk } from './colorSpaces';
+import { ContentScanner, type PageScan } from './contentScanner';
+import { parseEditablePdf, type EditablePdf } from './editablePdf';
+import { applyOutputIntent } from './outputIntent';
+import { getEntry, toElements, type OptionalObject } from './pdfObjects';
+import { getUnembeddedFontName, substituteFonts } from './unembeddedFonts';
+
+// These bound the size of the stored page record.
+const MAX_REPORTED_NAMES = 100;
+const MAX_NAME_LENGTH = 127;
+
+export interface PageContent {
+  facts: Pick<
+    PrintFacts,
+    'unembeddedFonts' | 'spotInks' | 'hasOverprint' | 'usesCmyk'
+  >;
+  imagePixelCount: number;
+}
+
+export interface Preflight {
+  pages: PageContent[];
+  isIllustratorFile: boolean;
+  needsFallbackFonts: boolean;
+  /** An incremental update that makes PDFium draw the file as it would print. */
+  update: Uint8Array;
+}
+
+export async function preflightPages(
+  bytes: Buffer,
+  pageObjectNumbers: number[],
+): Promise<Preflight> {
+  const pdf = await parseEditablePdf(bytes);
+  const refs = new Map(
+    pdf.context
+      .enumerateIndirectObjects()
+      .map(([ref]) => [ref.objectNumber, ref]),
+  );
+  const pageRefs = pageObjectNumbers.map(objectNumber =>
+    refs.get(objectNumber),
+  );
+  const outputIntent = applyOutputIntent(pdf);
+  const pages = pageRefs.map(pageRef =>
+    preflightPage(pdf, pageRef, outputIntent),
+  );
+  // Typed form values can be in any script.
+  const hasFormFields =
+    toElements(getEntry(pdf.catalog, 'AcroForm', 'Fields')).length > 0;
+  const needsFallbackFonts = substituteFonts(pdf) || hasFormFields;
+  // A PDF exported with editing data has AIPDFPrivateData1 instead.
+  const nativeData = getEntry(
+    pdf.context.lookup(pageRefs[0]),
+    'PieceInfo',
+    'Illustrator',
+    'Private',
+    'AIPrivateData1',
+  );
+  return {
+    pages,
+    isIllustratorFile: nativeData !== undefined,
+    needsFallbackFonts,
+    update: await pdf.serializeChanges(),
+  };
+}
+
+function preflightPage(
+  { context, changedRefs }: EditablePdf,
+  pageRef: PDFRef | undefined,
+  outputIntent: PDFRef | null,
+): PageContent {
+  const page = context.lookup(pageRef);
+  if (!pageRef || !(page instanceof PDFDict)) {
+    throw new SyntaxError(`Page object ${pageRef?.tag} is not a dictionary`);
+  }
+  const scan: PageScan = {
+    context,
+    outputIntent,
+    inks: new Set(),
+    lastInks: [],
+    hasOverprint: false,
+    fonts: new Set(),
+    imagePixelCount: 0,
+    streamCopies: new Map(),
+  };
+  const edited = new ContentScanner(
+    scan,
+    getEntry(page, 'Contents'),
+    getPageResources(page),
+  ).scanContent();
+  if (edited) {
+    page.set(PDFName.Contents, context.register(context.stream(edited.bytes)));
+    page.set(PDFName.Resources, edited.resources);
+    changedRefs.add(pageRef);
+  }
+  // Annotations add their fonts and inks to the facts, and are drawn unedited.
+  for (const annotation of toElements(getEntry(page, 'Annots'))) {
+    const appearance = getEntry(annotation, 'AP', 'N');
+    new ContentScanner(
+      scan,
+      appearance,
+      getEntry(appearance, 'Resources'),
+    ).scanContent();
+  }
+
+  const inks = [...scan.inks];
+  return {
+    imagePixelCount: scan.imagePixelCount,
+    facts: {
+      unembeddedFonts: toNameList(
+        [...scan.fonts].flatMap(font => getUnembeddedFontName(font) ?? []),
+      ),
+      spotInks: toNameList(inks.filter(isSpotInk)),
+      hasOverprint: scan.hasOverprint,
+      usesCmyk: !inks.every(isSpotInk),
+    },
+  };
+}
+
+function getPageResources(node: OptionalObject): OptionalObject {
+  return (
+    node &&
+    (getEntry(node, 'Resources') ?? getPageResources(getEntry(node, 'Parent')))
+  );
+}
+
+function toNameList(names: string[]): string[] {
+  const shortNames = names.map(name => name.slice(0, MAX_NAME_LENGTH));
+  return [...new Set(shortNames)].sort().slice(0, MAX_REPORTED_NAMES);
+}

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { AppError } from '../../../../core/errors';
+import type { FileKind } from '../../../../core/records/proofs';
+import { assertPageCount } from '../pageDimensions';
+import {
+  getDocument,
+  saveNormalizedCopy,
+  type PdfFile,
+  type PdfiumDocument,
+} from '../pdfium/document';
+import { hasOnlyIllustratorNotice } from '../pdfium/illustratorNotice';
+import { withPdfium } from '../pdfium/instance';
+import { readPageGeometry, type PageGeometry } from '../pdfium/pageGeometry';
+import {
+  preflightPages,
+  type PageContent,
+  type Preflight,
+} from '../preflight/preflightPages';
+
+interface PrepareRequest {
+  descriptor: number;
+  kind: FileKind;
+}
+
+export interface PreparedPdf {
+  kind: FileKind;
+  file: PdfFile;
+  pages: (PageGeometry & PageContent)[];
+}
+
+/** Runs the checks that can refuse a PDF, and reads all that precedes drawing. */
+export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
+  const bytes = readFileSync(request.descriptor);
+  assertComplete(bytes);
+  const original: PdfFile = {
+    id: randomUUID(),
+    descriptor: request.descriptor,
+    sizeBytes: bytes.length,
+    appendedBytes: new Uint8Array(),
+    needsFallbackFonts: false,
+  };
+  return withPdfium(async pdfium => {
+    const document = getDocument(pdfium, original);
+    const pageCount = pdfium.fn.FPDF_GetPageCount(document.documentHandle);
+    assertPageCount(pageCount);
+    const geometries = Array.from({ length: pageCount }, (_, pageIndex) =>
+      readPageGeometry(document, pageIndex),
+    );
+    const { preflight, normalizedCopy } = await runPreflight(
+      document,
+      bytes,
+      pageCount,
+    );
+    const kind = preflight.isIllustratorFile ? 'ai' : request.kind;
+    if (kind === 'ai' && hasOnlyIllustratorNotice(document)) {
+      throw new AppError(
+        'no-pdf-content',
+        'The page holds only the Illustrator notice',
+      );
+    }
+    const replacesOriginal =
+      normalizedCopy !== null && preflight.update.length > 0;
+    return {
+      kind,
+      pages: geometries.map((geometry, pageIndex) => ({
+        ...geometry,
+        ...preflight.pages[pageIndex],
+      })),
+      file: {
+        id: randomUUID(),
+        descriptor: original.descriptor,
+        sizeBytes: replacesOriginal ? 0 : original.sizeBytes,
+        appendedBytes: shareBytes(
+          replacesOriginal
+            ? Buffer.concat([normalizedCopy, preflight.update])
+            : preflight.update,
+        ),
+        needsFallbackFonts: preflight.needsFallbackFonts,
+      },
+    };
+  });
+}
+
+/** PDFium would rebuild a truncated file and draw whatever is left of its pages. */
+function assertComplete(bytes: Buffer): void {
+  const trailerOffset = bytes.lastIndexOf('startxref');
+  if (trailerOffset < 0 || bytes.includes(' obj', trailerOffset)) {
+    throw new AppError('unreadable', 'The PDF ends before its last trailer');
+  }
+}
+
+/** Preflights the file itself where pdf-lib can read it, and otherwise PDFium's copy of it. */
+async function runPreflight(
+  document: PdfiumDocument,
+  bytes: Buffer,
+  pageCount: number,
+): Promise<{ preflight: Preflight; normalizedCopy: Buffer | null }> {
+  const { fn, documentHandle } = document;
+  const objectNumbers = Array.from({ length: pageCount }, (_, pageIndex) =>
+    fn.EPDFDoc_GetPageObjectNumberByIndex(documentHandle, pageIndex),
+  );
+  const canAppendUpdate =
+    bytes.indexOf('%PDF-') === 0 &&
+    fn.FPDF_DocumentHasValidCrossReferenceTable(documentHandle) &&
+    !fn.EPDF_IsEncrypted(documentHandle);
+  const preflight =
+    canAppendUpdate &&
+    (await preflightPages(bytes, objectNumbers).catch(() => null));
+  if (preflight) {
+    return { preflight, normalizedCopy: null };
+  }
+  const normalizedCopy = saveNormalizedCopy(document);
+  return {
+    preflight: await preflightPages(normalizedCopy, objectNumbers),
+    normalizedCopy,
+  };
+}
+
+/** Shared memory reaches each task without being copied. */
+function shareBytes(bytes: Uint8Array): Uint8Array {
+  const sharedBytes = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  sharedBytes.set(bytes);
+  return sharedBytes;
+}
