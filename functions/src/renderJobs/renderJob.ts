@@ -50,7 +50,7 @@ export function enqueueRenderJob(
 
 /**
  * Runs `writeChanges` in a transaction while the job is still its version's
- * attempt. Returns null when the job has ended or its file was deleted.
+ * attempt. Returns null when the job has ended or its file or account is deleted.
  */
 export function withCurrentAttempt(
   firestore: Firestore,
@@ -63,13 +63,14 @@ export function withCurrentAttempt(
     if (!job) {
       return null;
     }
-    const [fileSnapshot, versionSnapshot] = await Promise.all([
+    const [userSnapshot, fileSnapshot, versionSnapshot] = await Promise.all([
+      transaction.get(getCollection(firestore, 'users').doc(job.ownerId)),
       transaction.get(getCollection(firestore, 'files').doc(job.fileId)),
       transaction.get(getCollection(firestore, 'versions').doc(job.versionId)),
     ]);
     const file = fileSnapshot.data();
     const version = versionSnapshot.data();
-    if (!file || !version) {
+    if (!userSnapshot.exists || !file || !version) {
       return null;
     }
     const attempt = { job, file, version };

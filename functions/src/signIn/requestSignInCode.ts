@@ -7,6 +7,7 @@ import type { AnonymousCaller } from '../operations/callers';
 import { consumeRateLimit } from '../rateLimits/consumeRateLimit';
 import type { ApiServices } from '../services';
 import { deliverCode } from './deliverCode';
+import { getCallerSubject } from './getCallerSubject';
 import {
   assertNotLocked,
   computeKeyedHash,
@@ -66,10 +67,11 @@ export async function requestSignInCode(
   caller: AnonymousCaller,
   { email, locale }: ParsedInput<'requestSignInCode'>,
 ): Promise<null> {
-  await consumeRateLimit(services, SENDS_PER_CALLER, {
-    key: computeKeyedHash(services.config, caller.ipAddress),
-    ownerId: null,
-  });
+  await consumeRateLimit(
+    services,
+    SENDS_PER_CALLER,
+    getCallerSubject(services.config, caller),
+  );
   const code = generateCode();
   await storeCode(services, email, code);
   try {
