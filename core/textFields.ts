@@ -48,7 +48,7 @@ const UNPRINTABLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u202a-\u202e]/g;
 
 export function normalizeText(field: TextField, text: string): string {
-  const printable = text.normalize('NFC').replace(UNPRINTABLE_CHARACTERS, '');
+  const printable = text.replace(UNPRINTABLE_CHARACTERS, '').normalize('NFC');
   return textRules[field].isMultiline
     ? printable.replace(/\r\n?/g, '\n').trim()
     : printable.replace(/\s+/g, ' ').trim();
