@@ -1,30 +1,57 @@
-import { execFile } from 'node:child_process';
-import { copyFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
+import { existsSync } from 'node:fs';
+import { copyFile, cp } from 'node:fs/promises';
+import { join, parse } from 'node:path';
 import { AppError } from '../../core/errors';
+import { MAX_DETAIL_DPI } from '../../core/limits';
+import {
+  CONVERSION_TIMEOUT_MS,
+  createOfficeConverter,
+} from '../../functions/src/office/createOfficeConverter';
 import type { OfficeConverter } from '../../functions/src/office/officeConverter';
 import { withTemporaryDirectory } from '../../functions/src/temporaryDirectory';
+import { runSoffice } from './runSoffice';
+import { ensureSofficeTemplate } from './sofficeTemplate';
 
-export const SOFFICE_COMMAND = process.env.SOFFICE_PATH ?? 'soffice';
+const EXPORT_FILTERS = {
+  docx: 'writer_pdf_Export',
+  xlsx: 'calc_pdf_Export',
+  pptx: 'impress_pdf_Export',
+};
 
-export function createSofficeConverter(): OfficeConverter {
-  return {
-    convertToPdf: ({ kind, inputPath, outputPath }) =>
-      withTemporaryDirectory(async directory => {
-        const packagePath = join(directory, `document.${kind}`);
-        await copyFile(inputPath, packagePath);
-        try {
-          await promisify(execFile)(SOFFICE_COMMAND, [
-            `-env:UserInstallation=${pathToFileURL(join(directory, 'profile')).href}`,
-            ...['--headless', '--convert-to', 'pdf'],
-            ...['--outdir', directory, packagePath],
-          ]);
-          await copyFile(join(directory, 'document.pdf'), outputPath);
-        } catch (cause) {
-          throw new AppError('unreadable', 'soffice failed', { cause });
-        }
-      }),
-  };
+const EXPORT_OPTIONS = JSON.stringify({
+  MaxImageResolution: { type: 'long', value: MAX_DETAIL_DPI },
+});
+
+/** Converts with the machine's own LibreOffice: `SOFFICE_PATH`, or `soffice` on PATH. */
+export function createSofficeConverter(
+  timeoutMs: number = CONVERSION_TIMEOUT_MS,
+): OfficeConverter {
+  return createOfficeConverter(({ kind, inputPath, outputPath }) =>
+    withTemporaryDirectory(async directory => {
+      const templateDirectory = await ensureSofficeTemplate();
+      const profileDirectory = join(directory, 'profile');
+      await cp(join(templateDirectory, 'profile'), profileDirectory, {
+        recursive: true,
+      });
+      const format = `pdf:${EXPORT_FILTERS[kind]}:${EXPORT_OPTIONS}`;
+      await runSoffice({
+        commandArguments: [
+          '--convert-to',
+          format,
+          '--outdir',
+          directory,
+          inputPath,
+        ],
+        profileDirectory,
+        xdgDirectory: templateDirectory,
+        timeoutMs,
+      });
+      // soffice exits with 0 even when it cannot load the document.
+      const pdfPath = join(directory, `${parse(inputPath).name}.pdf`);
+      if (!existsSync(pdfPath)) {
+        throw new AppError('unreadable', 'soffice wrote no PDF');
+      }
+      await copyFile(pdfPath, outputPath);
+    }),
+  );
 }

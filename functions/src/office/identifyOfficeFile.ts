@@ -1,34 +1,59 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { buffer, text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { AppError } from '../../../core/errors';
 import type { OfficeKind } from '../../../core/records/proofs';
-import { assertUnpackedSize, withOfficePackage } from './officePackage';
+import {
+  assertUnpackedSize,
+  getUnpackedBytes,
+  withOfficePackage,
+  type PackagePart,
+} from './officePackage';
+import { hasSignature, OLE_SIGNATURE } from './signatures';
+import { scanXml } from './xml/scanXml';
 
-const OLE_SIGNATURE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 const ENCRYPTED_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
 
+/** Macro-enabled files, templates and slide shows declare other content types. */
 const MAIN_CONTENT_TYPES: [OfficeKind, string][] = [
   ['docx', 'wordprocessingml.document.main+xml'],
   ['xlsx', 'spreadsheetml.sheet.main+xml'],
   ['pptx', 'presentationml.presentation.main+xml'],
 ];
 
+async function readOfficeKind(
+  contentTypesPart: PackagePart,
+): Promise<OfficeKind | undefined> {
+  let kind: OfficeKind | undefined;
+  await scanXml(contentTypesPart, ({ attributes }) => {
+    const match = MAIN_CONTENT_TYPES.find(([, contentType]) =>
+      attributes.ContentType?.endsWith(contentType),
+    );
+    kind ??= match?.[0];
+  });
+  return kind;
+}
+
+/**
+ * Accepts any ZIP or OLE file. Rejects with the AppError code `unsupported`,
+ * `password`, `too-large-unpacked` or `unreadable`.
+ */
 export async function identifyOfficeFile(path: string): Promise<OfficeKind> {
-  const header = await buffer(createReadStream(path, { end: 7 }));
-  if (header.equals(OLE_SIGNATURE)) {
+  const header = await buffer(
+    createReadStream(path, { end: OLE_SIGNATURE.length }),
+  );
+  if (hasSignature(header, OLE_SIGNATURE)) {
     throw (await readFile(path)).includes(ENCRYPTED_STREAM_NAME)
       ? new AppError('password', 'OOXML package is encrypted')
       : new AppError('unsupported', 'OLE container is not an OOXML package');
   }
   return withOfficePackage(path, async parts => {
-    const part = parts.find(({ name }) => name === '[Content_Types].xml');
-    const xml = part ? await text(await part.openStream()) : '';
-    const match = MAIN_CONTENT_TYPES.find(([, type]) => xml.includes(type));
-    if (!match) {
-      throw new AppError('unsupported', 'ZIP archive is not an OOXML package');
+    const contentTypesPart = parts.get('[content_types].xml');
+    const kind = contentTypesPart && (await readOfficeKind(contentTypesPart));
+    if (!kind) {
+      throw new AppError('unsupported', 'Archive is not a DOCX, XLSX or PPTX');
     }
-    assertUnpackedSize(parts);
-    return match[0];
+    assertUnpackedSize(getUnpackedBytes(parts));
+    return kind;
   });
 }

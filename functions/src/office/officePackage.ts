@@ -1,21 +1,26 @@
-import type { Readable } from 'node:stream';
 import { openPromise } from 'yauzl';
 import { AppError } from '../../../core/errors';
 import { MAX_OFFICE_UNPACKED_BYTES } from '../../../core/limits';
 
 /** The most that a ZIP archive holds without the ZIP64 extension. */
-const MAX_PART_COUNT = 65_535;
+export const MAX_PART_COUNT = 65_535;
+const MAX_USEFUL_COMPRESSION_RATIO = 0.8;
 
 export interface PackagePart {
   name: string;
   sizeBytes: number;
-  /** The stream fails as soon as it exceeds `sizeBytes`. */
-  openStream: () => Promise<Readable>;
+  /** False for data such as JPEG, which is not worth deflating again. */
+  isCompressible: boolean;
+  /** Fails as soon as the content exceeds `sizeBytes`. */
+  readChunks: () => AsyncIterable<Buffer>;
 }
+
+/** Keyed by lowercase name, since part names are case-insensitive. */
+export type PackageParts = ReadonlyMap<string, PackagePart>;
 
 async function readArchive<Result>(
   path: string,
-  readParts: (parts: PackagePart[]) => Promise<Result>,
+  readParts: (parts: PackageParts) => Promise<Result>,
 ): Promise<Result> {
   const archive = await openPromise(path, { autoClose: false });
   try {
@@ -25,15 +30,22 @@ async function readArchive<Result>(
         `Archive has ${archive.entryCount} entries`,
       );
     }
-    const parts: PackagePart[] = [];
+    const parts = new Map<string, PackagePart>();
     for await (const entry of archive.eachEntry()) {
-      parts.push({
-        name: entry.fileName,
-        sizeBytes: entry.uncompressedSize,
-        openStream: () => archive.openReadStreamPromise(entry),
-      });
+      if (!entry.fileName.endsWith('/')) {
+        parts.set(entry.fileName.toLowerCase(), {
+          name: entry.fileName,
+          sizeBytes: entry.uncompressedSize,
+          isCompressible:
+            entry.compressedSize <
+            entry.uncompressedSize * MAX_USEFUL_COMPRESSION_RATIO,
+          async *readChunks() {
+            yield* await archive.openReadStreamPromise(entry);
+          },
+        });
+      }
     }
-    return await readParts(parts.filter(part => !part.name.endsWith('/')));
+    return await readParts(parts);
   } finally {
     archive.close();
   }
@@ -42,7 +54,7 @@ async function readArchive<Result>(
 /** Opens an OOXML package. A ZIP or XML error becomes the AppError code `unreadable`. */
 export async function withOfficePackage<Result>(
   path: string,
-  readParts: (parts: PackagePart[]) => Promise<Result>,
+  readParts: (parts: PackageParts) => Promise<Result>,
 ): Promise<Result> {
   try {
     return await readArchive(path, readParts);
@@ -53,12 +65,23 @@ export async function withOfficePackage<Result>(
   }
 }
 
-export function assertUnpackedSize(parts: PackagePart[]): void {
-  const totalBytes = parts.reduce((sum, part) => sum + part.sizeBytes, 0);
-  if (totalBytes > MAX_OFFICE_UNPACKED_BYTES) {
+export function getUnpackedBytes(parts: PackageParts): number {
+  return [...parts.values()].reduce((sum, part) => sum + part.sizeBytes, 0);
+}
+
+export function assertUnpackedSize(unpackedBytes: number): void {
+  if (unpackedBytes > MAX_OFFICE_UNPACKED_BYTES) {
     throw new AppError(
       'too-large-unpacked',
-      `Package unpacks to ${totalBytes} bytes`,
+      `Package unpacks to ${unpackedBytes} bytes`,
     );
   }
+}
+
+/** The first chunk of the part; empty for an empty part. */
+export async function readPartHeader(part: PackagePart): Promise<Buffer> {
+  for await (const chunk of part.readChunks()) {
+    return chunk;
+  }
+  return Buffer.alloc(0);
 }
