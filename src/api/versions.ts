@@ -8,6 +8,10 @@ export function getVersionsQuery(fileId: string): RecordQuery<'versions'> {
   };
 }
 
+export function getVersionQuery(versionId: string): RecordQuery<'versions'> {
+  return { collection: 'versions', filters: [['id', '==', versionId]] };
+}
+
 export function getPagesQuery(versionId: string): RecordQuery<'pages'> {
   return {
     collection: 'pages',

@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../services';
 import { logError } from '../utils/logError';
+import { removeQueriesOfFile } from './cachedFiles';
+import { createDraftStore, type DraftStore } from './draftStore';
 import { createImageCache, type ImageCache } from './imageCache';
 import { createPersistOptions, type PersistOptions } from './persistence';
 import { createQueryClient } from './queryClient';
@@ -11,6 +13,8 @@ export interface AppCache {
   persistOptions: PersistOptions;
   recordListeners: RecordListeners;
   imageCache: ImageCache;
+  draftStore: DraftStore;
+  removeFile(fileId: string): Promise<void>;
   /** Removes every record and image from memory and from disk. */
   clear(): Promise<void>;
 }
@@ -31,14 +35,21 @@ export function createAppCache({
   });
   const persistOptions = createPersistOptions(keyValueStorage);
   const imageCache = createImageCache(imageDirectory, mediaStore);
+  const draftStore = createDraftStore(keyValueStorage);
 
   return {
     queryClient,
     persistOptions,
     imageCache,
+    draftStore,
     recordListeners: createRecordListeners(backend, queryClient),
+    async removeFile(fileId) {
+      await imageCache.deleteImagesOfFile(fileId);
+      removeQueriesOfFile(queryClient, fileId);
+    },
     async clear() {
       queryClient.clear();
+      draftStore.setState(draftStore.getInitialState());
       await Promise.all([
         persistOptions.persister.removeClient(),
         imageCache.clear(),

@@ -18,10 +18,10 @@ export interface RecordListeners {
     signal: AbortSignal,
   ): Promise<OwnerCollections[Name][]>;
   isListening(queryKey: QueryKey): boolean;
-  /** Doubles the listener's limit, unless its result is already complete. */
-  loadMore<Name extends OwnerCollectionName>(
+  /** Doubles the limit for the next restart. Returns false when no more records exist. */
+  extendLimit<Name extends OwnerCollectionName>(
     query: RecordQuery<Name>,
-  ): Promise<void>;
+  ): boolean;
 }
 
 export function getRecordsKey<Name extends OwnerCollectionName>(
@@ -88,19 +88,18 @@ export function createRecordListeners(
 
     // One growing listener stays consistent when records move between pages.
     // Doubling keeps the total reads linear in the number of records shown.
-    async loadMore(query) {
+    extendLimit(query) {
       const queryKey = getRecordsKey(query);
       const queryHash = hashKey(queryKey);
-      const limit = extendedLimitByHash.get(queryHash) ?? query.limit;
-      const state = queryClient.getQueryState<unknown[]>(queryKey);
-      if (
-        limit &&
-        state?.fetchStatus === 'idle' &&
-        state.data?.length === limit
-      ) {
-        extendedLimitByHash.set(queryHash, limit * 2);
-        await queryClient.refetchQueries({ queryKey, exact: true });
+      const limit =
+        extendedLimitByHash.get(queryHash) ?? query.limit ?? Infinity;
+      const recordCount =
+        queryClient.getQueryData<unknown[]>(queryKey)?.length ?? 0;
+      if (recordCount < limit) {
+        return false;
       }
+      extendedLimitByHash.set(queryHash, recordCount * 2);
+      return true;
     },
   };
 }

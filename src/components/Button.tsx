@@ -10,6 +10,7 @@ const LABEL_COLORS = {
   primary: 'text',
   secondary: 'text',
   plain: 'accent',
+  subtle: 'textSecondary',
   danger: 'danger',
 } as const;
 
@@ -43,7 +44,7 @@ export default function Button({
         <Icon size={ICON_SIZE} color={colors[colorName]} style={styles.icon} />
       )}
       <AppText
-        variant="bodyStrong"
+        variant={variant === 'subtle' ? 'label' : 'bodyStrong'}
         color={colorName}
         align="center"
         style={commonStyles.shrink}
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.surfaceRaised },
   plain: { paddingHorizontal: spacing.sm },
+  subtle: { paddingHorizontal: spacing.sm },
   danger: { borderWidth: 1, borderColor: colors.danger },
 });

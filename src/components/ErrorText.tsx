@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import AppText from './AppText';
 
@@ -11,12 +11,7 @@ interface ErrorTextProps {
 export default function ErrorText({ error }: ErrorTextProps): ReactNode {
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
-
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     message && (

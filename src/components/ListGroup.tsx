@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '../../core/theme';
-import AppText from './AppText';
+import ListHeading from './ListHeading';
 
 interface ListGroupProps extends Omit<ViewProps, 'style'> {
   title?: string;
@@ -14,16 +14,7 @@ export default function ListGroup({
 }: ListGroupProps): ReactElement {
   return (
     <View>
-      {title !== undefined && (
-        <AppText
-          role="heading"
-          variant="label"
-          color="textSecondary"
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <ListHeading>{title}</ListHeading>}
       <View style={styles.card}>
         <View style={styles.rows} {...props} />
       </View>
@@ -32,7 +23,6 @@ export default function ListGroup({
 }
 
 const styles = StyleSheet.create({
-  title: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   card: {
     overflow: 'hidden',
     borderRadius: radii.card,

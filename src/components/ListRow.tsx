@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../core/theme';
 import AppText from './AppText';
 import { commonStyles, ICON_SIZE } from './commonStyles';
@@ -14,6 +14,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isLoading?: boolean;
 }
 
 /** Has no horizontal padding: place it in a ListGroup, a Card or a BottomSheet. */
@@ -23,6 +24,8 @@ export default function ListRow({
   icon: Icon,
   trailing,
   isDestructive = false,
+  isLoading = false,
+  disabled,
   ...props
 }: ListRowProps): ReactElement {
   const content = (
@@ -49,9 +52,10 @@ export default function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable style={styles.row} {...props}>
+    <Touchable disabled={disabled || isLoading} style={styles.row} {...props}>
       {content}
-      {trailing === undefined && (
+      {isLoading && <ActivityIndicator aria-hidden color={colors.text} />}
+      {trailing === undefined && !isLoading && (
         <ChevronRight size={ICON_SIZE} color={colors.textSecondary} />
       )}
     </Touchable>

@@ -16,7 +16,7 @@ import { ICON_SIZE } from './commonStyles';
 
 interface StoredImageProps extends Pick<
   ImageProps,
-  'resizeMode' | 'onLoad' | 'tintColor'
+  'resizeMode' | 'resizeMethod' | 'onLoad' | 'tintColor'
 > {
   imageKey: string | null;
   signedUrl?: string;

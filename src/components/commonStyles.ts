@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MAX_CONTENT_WIDTH, spacing } from '../../core/theme';
+import { colors, MAX_CONTENT_WIDTH, radii, spacing } from '../../core/theme';
 
 export const ICON_SIZE = 20;
 
@@ -17,6 +17,14 @@ export const commonStyles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
+  },
+  listCard: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginBottom: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
   },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },

@@ -16,6 +16,8 @@ interface OperationOptions<Name extends AppOperationName> {
     result: OperationResult<Name>,
     input: OperationInput<Name>,
   ) => unknown;
+  /** Replaces the default error display. */
+  onError?: (error: Error) => void;
   /** With `inline`, the caller renders `error`. Required in sheets, which cover toasts. */
   errorDisplay?: 'toast' | 'inline';
 }
@@ -26,7 +28,7 @@ export type OperationMutation<Name extends AppOperationName> =
 /** Calls a server operation. It is never retried or queued. */
 export function useOperation<Name extends AppOperationName>(
   name: Name,
-  { onSuccess, errorDisplay = 'toast' }: OperationOptions<Name> = {},
+  { onSuccess, onError, errorDisplay = 'toast' }: OperationOptions<Name> = {},
 ): OperationMutation<Name> {
   const { backend } = useServices();
   const getErrorMessage = useErrorMessage();
@@ -35,7 +37,9 @@ export function useOperation<Name extends AppOperationName>(
       backend.callOperation(name, input),
     onSuccess,
     onError: error => {
-      if (errorDisplay === 'toast') {
+      if (onError) {
+        onError(error);
+      } else if (errorDisplay === 'toast') {
         showErrorToast(getErrorMessage(error));
       }
     },

@@ -13,7 +13,7 @@ import { getRecordsKey } from '../cache/recordListeners';
 import { useCache } from '../context/CacheContext';
 import type { RecordQuery } from '../services/backend';
 
-interface RecordOptions {
+export interface RecordOptions {
   /** Whether the result is stored for offline use. Defaults to true. */
   isPersisted?: boolean;
 }
@@ -24,7 +24,7 @@ function useListenerOptions<Name extends OwnerCollectionName>(
 ): Omit<UseQueryOptions<OwnerCollections[Name][]>, 'select'> {
   const { recordListeners } = useCache();
   return {
-    ...(isPersisted && OFFLINE_QUERY_OPTIONS),
+    ...(isPersisted ? OFFLINE_QUERY_OPTIONS : { gcTime: 0 }),
     queryKey: getRecordsKey(query),
     queryFn: query
       ? ({ signal }) => recordListeners.startListener(query, signal)

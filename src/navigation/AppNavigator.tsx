@@ -15,8 +15,10 @@ import SignOffScreen from '../screens/SignOffScreen';
 import VerifyFileScreen from '../screens/VerifyFileScreen';
 import ViewerScreen from '../screens/ViewerScreen';
 import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import { navigationTheme } from './navigationTheme';
 import ScreenFrame from './ScreenFrame';
+import SignedInLayout from './SignedInLayout';
 import TabNavigator from './TabNavigator';
 import type { StackParamList } from './types';
 
@@ -28,11 +30,21 @@ export default function AppNavigator(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={({ children }) =>
+          isSignedIn ? (
+            <SignedInLayout>{children}</SignedInLayout>
+          ) : (
+            <>{children}</>
+          )
+        }
+        screenOptions={{ headerShown: false }}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -65,7 +77,11 @@ export default function AppNavigator(): ReactElement {
               <Stack.Screen name="FixCheck" component={FixCheckScreen} />
               <Stack.Screen name="SignOff" component={SignOffScreen} />
               <Stack.Screen name="VerifyFile" component={VerifyFileScreen} />
-              <Stack.Screen name="Plan" component={PlanScreen} />
+              <Stack.Screen
+                name="Plan"
+                component={PlanScreen}
+                options={{ title: t('settings.plan') }}
+              />
             </Stack.Group>
           </>
         ) : (

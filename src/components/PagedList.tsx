@@ -1,0 +1,68 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { colors, spacing } from '../../core/theme';
+import type { Paging } from '../hooks/usePagedRecords';
+import { commonStyles } from './commonStyles';
+import LoadingState from './LoadingState';
+
+/** FlashList holds its scroll position by default, which would hide a new first item. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 100 };
+
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'testID'
+> {
+  paging: Paging;
+}
+
+export default function PagedList<Item extends { id: string }>({
+  paging,
+  ...props
+}: PagedListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyExtractor={item => item.id}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      refreshControl={
+        <RefreshControl
+          refreshing={paging.isRefreshing}
+          onRefresh={paging.refresh}
+          tintColor={colors.textSecondary}
+          colors={[colors.text]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      onEndReached={paging.loadMore}
+      onEndReachedThreshold={1}
+      ListFooterComponent={paging.isLoadingMore ? <LoadingState /> : null}
+      style={commonStyles.contentColumn}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

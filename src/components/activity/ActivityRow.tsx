@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Reply from 'lucide-react-native/icons/reply';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../../core/i18n/format';
+import type { ActivityItem } from '../../../core/records/feedback';
+import { colors, spacing } from '../../../core/theme';
+import { describeActivity, getViewerParams } from '../../utils/activity';
+import AppText from '../AppText';
+import { commonStyles } from '../commonStyles';
+import Touchable from '../Touchable';
+
+const UNREAD_DOT_SIZE = 10;
+
+const ACTION_ICONS: Record<
+  ActivityItem['action'],
+  { Icon: LucideIcon; color: string }
+> = {
+  commented: { Icon: MessageSquare, color: colors.textOnRaised },
+  replied: { Icon: Reply, color: colors.textOnRaised },
+  approved: { Icon: CircleCheck, color: colors.success },
+  rejected: { Icon: CircleX, color: colors.danger },
+  'set-aside': { Icon: Undo2, color: colors.warning },
+};
+
+interface ActivityRowProps {
+  item: ActivityItem;
+  isUnread: boolean;
+}
+
+export default function ActivityRow({
+  item,
+  isUnread,
+}: ActivityRowProps): ReactElement {
+  const { t, i18n } = useTranslation('viewer');
+  const navigation = useNavigation();
+  const { Icon, color } = ACTION_ICONS[item.action];
+  const source = [
+    item.fileName,
+    t('version', { ns: 'common', number: item.versionNo }),
+    formatTime(item.createdAt, i18n.language),
+  ].join(' · ');
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Viewer', getViewerParams(item))}
+      style={commonStyles.listCard}
+    >
+      <Icon size={22} color={color} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{describeActivity(t, item)}</AppText>
+        {Boolean(item.text) && (
+          <AppText color="textOnRaised" numberOfLines={3}>
+            {item.text}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {source}
+        </AppText>
+      </View>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('activity.unread', { ns: 'app' })}
+          style={styles.unreadDot}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: spacing.xs },
+  unreadDot: {
+    width: UNREAD_DOT_SIZE,
+    height: UNREAD_DOT_SIZE,
+    marginTop: 6,
+    borderRadius: UNREAD_DOT_SIZE / 2,
+    backgroundColor: colors.accent,
+  },
+});
