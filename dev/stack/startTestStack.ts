@@ -8,6 +8,7 @@ import { createRunDirectory } from '../paths';
 import { allocateDevPorts } from '../ports';
 import { createPreviewRouter } from './previewRouter';
 import { startBackend } from './startBackend';
+import { startDeployedBackend } from './startDeployedBackend';
 
 export interface TestStack {
   settings: DevSettings;
@@ -15,7 +16,9 @@ export interface TestStack {
 }
 
 /** A complete, empty stack on free ports, with an optimized build of the preview. */
-export async function startTestStack(): Promise<TestStack> {
+export async function startTestStack(
+  deploymentDirectory?: string,
+): Promise<TestStack> {
   const runDirectory = await createRunDirectory();
   const ports = await allocateDevPorts();
   const settings = {
@@ -25,7 +28,9 @@ export async function startTestStack(): Promise<TestStack> {
   };
   const previewDirectory = join(runDirectory, 'preview');
   const [backend] = await Promise.all([
-    startBackend(settings, runDirectory),
+    deploymentDirectory
+      ? startDeployedBackend(settings, deploymentDirectory)
+      : startBackend(settings, runDirectory),
     buildWithVite('dev/preview/vite.config.mts', previewDirectory),
   ]);
   const previewApp = express()
