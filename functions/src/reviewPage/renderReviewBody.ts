@@ -20,7 +20,7 @@ function renderFirstPage({
   }
   const label = getTranslator(locale, 'common')('page', { number: 1 });
   const backdropClass = page.hasTransparency ? 'checkerboard' : '';
-  return `<img class="${backdropClass}" src="${escapeHtml(image.url)}" alt="${escapeHtml(label)}" fetchpriority="high" elementtiming="artwork">`;
+  return `<img class="${backdropClass}" src="${escapeHtml(image.url)}" alt="${escapeHtml(label)}" fetchpriority="high">`;
 }
 
 export function renderReviewBody(

@@ -25,7 +25,7 @@ export function StatusLabel({ status }: { status: DecisionStatus }): ReactNode {
   return (
     <span
       className="status-label"
-      role="status"
+
       style={{ color: statusColors[status] }}
     >
       <StatusIcon status={status} size={14} />

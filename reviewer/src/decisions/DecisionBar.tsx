@@ -10,7 +10,7 @@ import {
 } from '../../../core/threads/permissions';
 import { useDecisionLog } from '../review/useVersionContent';
 import { useViewStore } from '../review/viewStore';
-import { openPanel } from '../threads/panelFocus';
+import { openDecisionLog } from '../threads/panelFocus';
 import { Button } from '../components/Button';
 import { CertificateButton } from './CertificateButton';
 import { DecisionDialog } from './DecisionDialog';
@@ -36,7 +36,7 @@ export function DecisionBar({
   const standingEntries = getStandingDecisions(log);
   const ownEntry = standingEntries.find(entry => isSameAuthor(entry, author));
   const otherEntries = standingEntries.filter(
-    entry => entry !== ownEntry || !isLatestVersion,
+    entry => entry.action !== ownEntry?.action || !isLatestVersion,
   );
   const summaryEntry =
     otherEntries.find(entry => entry.action === 'rejected') ??
@@ -52,7 +52,7 @@ export function DecisionBar({
         <Button
           variant="ghost"
           className="decision-summary"
-          onClick={openPanel}
+          onClick={openDecisionLog}
         >
           <DecisionIcon action={summaryEntry.action} />
           <span className="truncated">{describeDecision(t, summaryEntry)}</span>

@@ -6,6 +6,7 @@ import { describeDecisionLog } from '../../../core/threads/descriptions';
 import { StatusIcon } from '../components/StatusLabel';
 import { Timestamp } from '../components/Timestamp';
 import { useDecisionLog } from '../review/useVersionContent';
+import { DECISION_LOG_ID } from '../threads/panelFocus';
 
 export function DecisionIcon({
   action,
@@ -26,7 +27,12 @@ export function DecisionLog({ versionId }: { versionId: string }): ReactNode {
     return null;
   }
   return (
-    <ul className="decision-log" aria-label={t('decisionLog.title')}>
+    <ul
+      id={DECISION_LOG_ID}
+      tabIndex={-1}
+      className="decision-log"
+      aria-label={t('decisionLog.title')}
+    >
       {lines.map(({ entry, description, supersededLabel }) => (
         <li key={entry.id} data-superseded={supersededLabel !== null}>
           <DecisionIcon action={entry.action} />

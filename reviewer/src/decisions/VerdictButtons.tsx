@@ -23,7 +23,9 @@ export function VerdictButtons({
   ownEntry,
 }: VerdictButtonsProps): ReactNode {
   const { t } = useTranslation('reviewer');
-  const isProcessing = useReviewStore(review => review.file.isProcessing);
+  const isDisabled = useReviewStore(
+    review => review.file.isProcessing || review.reviewer === null,
+  );
 
   if (!ownEntry) {
     return (
@@ -35,14 +37,14 @@ export function VerdictButtons({
           variant="secondary"
           className="reject-button"
           icon={X}
-          disabled={isProcessing}
+          disabled={isDisabled}
           onClick={() => openConfirmation('rejected')}
         >
           {t('decision.rejected.action')}
         </SubmitButton>
         <SubmitButton
           icon={Check}
-          disabled={isProcessing}
+          disabled={isDisabled}
           onClick={() => openConfirmation('approved')}
         >
           {t('decision.approved.action')}
@@ -66,7 +68,7 @@ export function VerdictButtons({
       </div>
       <SubmitButton
         variant="secondary"
-        disabled={isProcessing}
+        disabled={isDisabled}
         onClick={() => openConfirmation(isApproved ? 'rejected' : 'approved')}
       >
         {t('decision.change')}

@@ -38,7 +38,12 @@ export function useSubmitDecision(
       applyChanges({ decisions: [entry] });
       setDecisionNote(verdict, '');
       updateViewAndFocus(
-        { pendingVerdict: null, panel: 'closed', hasNewVersionNotice: false },
+        {
+          pendingVerdict: null,
+          panel: 'closed',
+          selectedThreadId: null,
+          hasNewVersionNotice: false,
+        },
         DECISION_BAR_ID,
       );
     },

@@ -1,4 +1,4 @@
-import { X } from 'lucide-react';
+import { Layers, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/Button';
@@ -24,7 +24,8 @@ export function Banners(): ReactNode {
         </div>
       )}
       {hasNewVersionNotice && !isProcessing && (
-        <div className="banner banner-accent">
+        <div className="banner banner-notice">
+          <Layers size={16} />
           {t('viewer:versions.arrived', { number: latestVersion.number })}
           <IconButton
             icon={X}

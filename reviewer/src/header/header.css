@@ -1,6 +1,7 @@
 .header {
   display: flex;
   grid-area: header;
+  min-height: 56px;
   align-items: center;
   gap: var(--space-xs);
   padding: var(--space-xs) var(--space-xs) var(--space-xs) var(--space-lg);
@@ -21,12 +22,6 @@
   }
 }
 
-.header-details {
-  display: flex;
-  align-items: center;
-  gap: var(--space-sm);
-}
-
 .status-label {
   display: inline-flex;
   flex: none;
@@ -36,15 +31,24 @@
 }
 
 .version-label {
-  padding: var(--space-xs) var(--space-sm);
-  border-radius: var(--radius-chip);
-  background: var(--color-surface-raised);
+  display: flex;
+  align-items: center;
+  column-gap: var(--space-md);
+  padding-inline: var(--space-xs);
+  font: var(--font-label);
   white-space: nowrap;
+  @media (width < 600px) {
+    flex-direction: column;
+    align-items: end;
+  }
 }
 
-.version-label,
 .button.version-picker {
-  font: var(--font-label);
+  padding-inline: var(--space-xs);
+  background: var(--color-surface);
+  @media (width >= 600px) {
+    padding-inline: var(--space-sm);
+  }
 }
 
 .comparison-links {
@@ -79,14 +83,12 @@
 }
 
 .banner-warning {
-  background: var(--color-warning);
-  color: var(--color-background);
+  color: var(--color-warning);
 }
 
-.banner-accent {
+.banner-notice {
   padding-block: 0;
-  background: var(--color-accent-fill);
-  & > .button {
-    color: inherit;
+  & > svg {
+    color: var(--color-accent);
   }
 }

@@ -28,7 +28,8 @@
     bottom: 0;
     left: 50%;
     z-index: 1;
-    width: 27rem;
+    width: 30rem;
+    row-gap: var(--space-md);
     padding: var(--space-xl);
     border-radius: var(--radius-sheet);
     box-shadow:

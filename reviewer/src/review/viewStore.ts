@@ -54,6 +54,7 @@ export function openVersion(versionId: string | null): void {
     selectedThreadId: null,
     pendingVerdict: null,
     comparison: null,
+    hasNewVersionNotice: false,
   });
 }
 

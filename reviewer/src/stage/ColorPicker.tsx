@@ -35,7 +35,12 @@ export function ColorPicker(): ReactNode {
     <div
       ref={pickerRef}
       className="color-picker"
-      onKeyDown={event => event.key === 'Escape' && closePicker()}
+      onKeyDown={event => {
+        if (isOpen && event.key === 'Escape') {
+          event.stopPropagation();
+          closePicker();
+        }
+      }}
     >
       <IconButton
         ref={toggleRef}

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReviewVersion } from '../../../core/records/review';
-import type { Thread } from '../../../core/threads/threads';
+import type { ReviewPage, ReviewVersion } from '../../../core/records/review';
+import {
+  filterThreads,
+  getPageThreads,
+  type Thread,
+} from '../../../core/threads/threads';
 import { QueryStatus } from '../components/QueryStatus';
 import { useDraftStore } from '../drafts/draftStore';
 import { DrawingLayer } from '../marks/DrawingLayer';
@@ -50,6 +54,11 @@ export function Stage({ version, threads, canComment }: StageProps): ReactNode {
     }
   }
 
+  function renderThreadCount({ index }: ReviewPage): ReactNode {
+    const { length } = filterThreads(getPageThreads(threads, index), 'open');
+    return length > 0 && <span className="badge">{length}</span>;
+  }
+
   return (
     <>
       <div className="stage">
@@ -87,7 +96,12 @@ export function Stage({ version, threads, canComment }: StageProps): ReactNode {
       </div>
       <PageCaption page={page} kind={version.kind} />
       {pages.length > 1 && (
-        <Thumbnails pages={pages} currentIndex={pageIndex} threads={threads} />
+        <Thumbnails
+          pages={pages}
+          currentIndex={pageIndex}
+          onSelect={openPage}
+          renderBadge={renderThreadCount}
+        />
       )}
     </>
   );

@@ -1,28 +1,30 @@
 import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewPage } from '../../../core/records/review';
-import {
-  filterThreads,
-  getPageThreads,
-  type Thread,
-} from '../../../core/threads/threads';
 import { useImageUrl } from '../api/useImageUrl';
 import { useHasLoadedPage } from '../review/openedPages';
-import { openPage } from '../review/viewStore';
 import { ImageLayer } from '../zoom/ImageLayer';
 import { ARROW_KEY_DIRECTIONS } from '../zoom/keyboardNavigation';
 import { useImageLoad } from '../zoom/useImageLoad';
 
-interface ThumbnailProps {
+interface ThumbnailCallbacks {
+  onSelect: (pageIndex: number) => void;
+  renderBadge: (page: ReviewPage) => ReactNode;
+  /** Appended to the page's accessible name. */
+  describePage?: (page: ReviewPage) => string;
+}
+
+interface ThumbnailProps extends ThumbnailCallbacks {
   page: ReviewPage;
   isCurrent: boolean;
-  openThreadCount: number;
 }
 
 function Thumbnail({
   page,
   isCurrent,
-  openThreadCount,
+  onSelect,
+  renderBadge,
+  describePage,
 }: ThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const buttonRef = useRef<HTMLButtonElement>(null);
@@ -43,15 +45,16 @@ function Thumbnail({
   }, [isCurrent]);
 
   const number = page.index + 1;
+  const labelParts = [t('page', { number }), describePage?.(page)];
   return (
     <button
       ref={buttonRef}
       type="button"
       className="thumbnail"
-      aria-label={t('page', { number })}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-current={isCurrent && 'page'}
       tabIndex={isCurrent ? 0 : -1}
-      onClick={() => openPage(page.index)}
+      onClick={() => onSelect(page.index)}
     >
       <span
         className="thumbnail-image"
@@ -63,36 +66,32 @@ function Thumbnail({
           hasTransparency={page.hasTransparency}
           loading="lazy"
         />
-        {openThreadCount > 0 && (
-          <span className="badge">{openThreadCount}</span>
-        )}
+        {renderBadge(page)}
       </span>
       {number}
     </button>
   );
 }
 
-interface ThumbnailsProps {
+interface ThumbnailsProps extends ThumbnailCallbacks {
   pages: ReviewPage[];
   currentIndex: number;
-  threads: Thread[];
 }
 
 /** One tab stop; the arrow keys move between pages. */
 export function Thumbnails({
   pages,
   currentIndex,
-  threads,
+  ...callbacks
 }: ThumbnailsProps): ReactNode {
   const { t } = useTranslation('viewer');
-  const openThreads = filterThreads(threads, 'open');
 
   function handleKeyDown(event: KeyboardEvent): void {
     const direction = ARROW_KEY_DIRECTIONS[event.key];
     const page = direction && pages[currentIndex + direction.x + direction.y];
     if (page && !event.altKey) {
       event.preventDefault();
-      openPage(page.index);
+      callbacks.onSelect(page.index);
     }
   }
 
@@ -107,7 +106,7 @@ export function Thumbnails({
           key={page.id}
           page={page}
           isCurrent={page.index === currentIndex}
-          openThreadCount={getPageThreads(openThreads, page.index).length}
+          {...callbacks}
         />
       ))}
     </nav>

@@ -18,13 +18,22 @@
     }
   }
   @media (width >= 960px) {
-    place-self: center;
+    place-self: end center;
     gap: var(--space-xs);
     border: 0;
     border-radius: calc(var(--radius-control) + var(--space-xs));
     box-shadow: 0 0 0 1px var(--color-border);
   }
-  @media (width < 1200px) {
+  @media (width < 960px) {
+    & .mark-tool {
+      flex-direction: column;
+      gap: 0;
+      padding-inline: 2px;
+      font-size: 11px;
+      line-height: 16px;
+    }
+  }
+  @media (width < 375px), (600px <= width < 720px), (960px <= width < 1200px) {
     & .tool-label {
       display: none;
     }

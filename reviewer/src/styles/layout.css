@@ -17,7 +17,7 @@
   container: review / size;
   display: grid;
   grid-template:
-    'header' minmax(56px, auto)
+    'header' auto
     'banners' auto
     'links' auto
     'stage' minmax(0, 1fr)
@@ -37,6 +37,10 @@
   overflow: hidden;
 }
 
+.review:not(:has(> .comparison-links)) > .header {
+  grid-column-end: -1;
+}
+
 @media (width < 600px) {
   .review:not([data-panel='closed'])
     :is(.page-caption, .thumbnails, .comparison-links, .decision-summary),
@@ -44,6 +48,12 @@
     .panel
     :is(.panel-content, .panel-header > :not(.panel-toggle)) {
     display: none;
+  }
+
+  @container review (height < 640px) {
+    .review[data-panel='threads'] :is(.toolbar, .banner-notice) {
+      display: none;
+    }
   }
 
   /* This short only while the on-screen keyboard is open. */
@@ -66,7 +76,7 @@
 @media (600px <= width < 960px) {
   .review {
     grid-template:
-      'header header links' minmax(56px, auto)
+      'header header links' auto
       'banners banners banners' auto
       'pages stage panel' minmax(0, 1fr)
       'pages caption panel' auto
@@ -75,9 +85,14 @@
   }
   .review[data-panel='closed'] :is(.stage, .page-caption),
   .review .static-page,
-  .review:not(:has(.comparison-links)) .header,
   .review .name-prompt {
     grid-column-end: -1;
+  }
+
+  @container review (height < 460px) {
+    .review .decision-summary {
+      display: none;
+    }
   }
 
   @container review (height < 260px) {
@@ -91,11 +106,11 @@
 @media (width >= 960px) {
   .review {
     grid-template:
-      'header header links' minmax(60px, auto)
+      'header header links' auto
       'banners banners banners' auto
       'pages stage decision' auto
       'pages stage panel' minmax(0, 1fr)
-      'pages tools panel' minmax(52px, auto)
+      'pages tools panel' minmax(60px, auto)
       'pages caption panel' minmax(32px, auto)
       / auto minmax(0, 1fr) 23rem;
   }

@@ -2,6 +2,7 @@
 .static-page {
   align-items: center;
   justify-content: center;
+  margin-top: 56px;
   padding: var(--space-lg);
   & > img {
     max-width: 100%;
@@ -13,7 +14,7 @@
     object-fit: contain;
   }
   @media (width < 600px) {
-    margin-bottom: 12rem;
+    margin-bottom: 13rem;
   }
 }
 

@@ -43,7 +43,7 @@ export function ThreadPanel({
   return (
     <section className="panel" aria-label={t('threads.title')}>
       <PanelHeader />
-      <div className="panel-content" tabIndex={0}>
+      <div key={versionId} className="panel-content" tabIndex={0}>
         <DecisionLog versionId={versionId} />
         {isLoaded && visibleThreads.length === 0 && (
           <div className="empty-state">

@@ -1,6 +1,7 @@
 import { updateViewAndFocus } from '../review/updateViewAndFocus';
 
 export const COMPOSER_FIELD_ID = 'composer-field';
+export const DECISION_LOG_ID = 'decision-log';
 export const PANEL_TITLE_ID = 'panel-title';
 export const PANEL_BUTTON_ID = 'panel-button';
 export const SELECTED_THREAD_ID = 'selected-thread';
@@ -17,6 +18,10 @@ export function openPanel(): void {
     { panel: 'threads', selectedThreadId: null },
     PANEL_TITLE_ID,
   );
+}
+
+export function openDecisionLog(): void {
+  updateViewAndFocus({ panel: 'threads' }, DECISION_LOG_ID);
 }
 
 export function openThread(selectedThreadId: string): void {

@@ -31,7 +31,7 @@ function getTileStyle(page: ReviewPage, tile: TileAddress): CSSProperties {
   };
 }
 
-function Tile({ page, tile }: TileProps): ReactNode {
+export function Tile({ page, tile }: TileProps): ReactNode {
   const image = useImageLoad(useTileUrl(page, tile));
   return (
     <ImageLayer
