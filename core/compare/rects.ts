@@ -1,6 +1,6 @@
 import type { Rect } from '../geometry/types';
 
-export const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
+type PercentBox = Record<'left' | 'top' | 'width' | 'height', `${number}%`>;
 
 export function doRectsIntersect(first: Rect, second: Rect): boolean {
   return (
@@ -11,18 +11,7 @@ export function doRectsIntersect(first: Rect, second: Rect): boolean {
   );
 }
 
-/** Converts a rectangle that is normalized to `frame` into the frame's own coordinate space. */
-export function projectRect(rect: Rect, frame: Rect): Rect {
-  'worklet';
-  return {
-    x: frame.x + rect.x * frame.w,
-    y: frame.y + rect.y * frame.h,
-    w: rect.w * frame.w,
-    h: rect.h * frame.h,
-  };
-}
-
-/** The inverse of `projectRect`. */
+/** Expresses `rect` in fractions of `frame`; the inverse of `toScreenRect`. */
 export function normalizeRect(rect: Rect, frame: Rect): Rect {
   return {
     x: (rect.x - frame.x) / frame.w,
@@ -33,11 +22,20 @@ export function normalizeRect(rect: Rect, frame: Rect): Rect {
 }
 
 export function expandRect(rect: Rect, marginX: number, marginY: number): Rect {
-  'worklet';
   return {
     x: rect.x - marginX,
     y: rect.y - marginY,
     w: rect.w + 2 * marginX,
     h: rect.h + 2 * marginY,
+  };
+}
+
+/** Absolute positioning for a normalized rectangle, valid in CSS and in React Native. */
+export function toPercentBox({ x, y, w, h }: Rect): PercentBox {
+  return {
+    left: `${100 * x}%`,
+    top: `${100 * y}%`,
+    width: `${100 * w}%`,
+    height: `${100 * h}%`,
   };
 }

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit';
 import type { Point } from '../../../../core/geometry/types';
 import type { Bitmap } from './bitmap';
 import { estimateOffset } from './estimateOffset';
@@ -7,16 +8,19 @@ const MAX_MATCH_ERROR = 0.15;
 const MIN_MATCHED_FRACTION = 0.5;
 /** When more patches than this stayed, elements moved and the page did not. */
 const MAX_STATIONARY_FRACTION = 0.03;
-const MIN_IDENTICAL_FRACTION = 0.3;
+const MIN_UNCHANGED_FRACTION = 0.3;
+const MAX_COMPRESSION_ERROR = 0.015;
 const NEIGHBOR_STEPS = [0, -1, 1];
+
+/** How unchanged artwork differs between the versions: not at all, in level only, or in edge position too. */
+export type NoiseKind = 'none' | 'compression' | 'resampling';
 
 export interface Alignment {
   /** Position of A's origin in B, in pixels. */
   offset: Point;
   /** Mean patch error: 0 for identical artwork, up to 1 for unrelated artwork. */
   meanError: number;
-  /** Unchanged artwork is pixel-identical, so the pair has no page-wide noise. */
-  isExact: boolean;
+  noiseKind: NoiseKind;
 }
 
 interface Candidate {
@@ -51,6 +55,19 @@ function isWholePageShift(centered: Candidate, shifted: Candidate): boolean {
   );
 }
 
+function classifyNoise(errors: number[]): NoiseKind {
+  if (getFraction(errors, error => error === 0) >= MIN_UNCHANGED_FRACTION) {
+    return 'none';
+  }
+  const registeredFraction = getFraction(
+    errors,
+    error => error <= MAX_COMPRESSION_ERROR,
+  );
+  return registeredFraction >= MIN_UNCHANGED_FRACTION
+    ? 'compression'
+    : 'resampling';
+}
+
 /** Centers A on B, unless another offset explains the whole page better. */
 export function alignBitmaps(bitmapA: Bitmap, bitmapB: Bitmap): Alignment {
   const centerOffset = {
@@ -59,15 +76,14 @@ export function alignBitmaps(bitmapA: Bitmap, bitmapB: Bitmap): Alignment {
   };
   const patches = selectPatches(bitmapA);
   if (patches.length === 0) {
-    return { offset: centerOffset, meanError: 0, isExact: false };
+    return { offset: centerOffset, meanError: 0, noiseKind: 'resampling' };
   }
 
   function evaluateOffset(offset: Point): Candidate {
     const errors = patches.map(patch =>
       measurePatchError(bitmapA, bitmapB, patch, offset),
     );
-    const errorSum = errors.reduce((sum, error) => sum + error);
-    return { offset, errors, meanError: errorSum / errors.length };
+    return { offset, errors, meanError: mean(errors) };
   }
 
   function findBestShift(): Candidate {
@@ -85,13 +101,12 @@ export function alignBitmaps(bitmapA: Bitmap, bitmapB: Bitmap): Alignment {
     return {
       offset: shifted.offset,
       meanError: shifted.meanError,
-      isExact: false,
+      noiseKind: 'resampling',
     };
   }
-  const identicalFraction = getFraction(centered.errors, error => error === 0);
   return {
     offset: centerOffset,
     meanError: centered.meanError,
-    isExact: identicalFraction >= MIN_IDENTICAL_FRACTION,
+    noiseKind: classifyNoise(centered.errors),
   };
 }

@@ -1,7 +1,7 @@
 import type { Point, Rect } from '../../../../core/geometry/types';
 import type { ChangeRegion } from '../../../../core/records/comparisons';
 import type { RgbaImage } from '../../rendering/types';
-import { alignBitmaps } from './alignBitmaps';
+import { alignBitmaps, type NoiseKind } from './alignBitmaps';
 import { createBitmap, extendBitmap, type Bitmap } from './bitmap';
 import {
   createBlockGrid,
@@ -43,13 +43,13 @@ function overlayBitmaps(
   return { grid, pageB: { x: -x, y: -y, w: bitmapB.width, h: bitmapB.height } };
 }
 
-function findChangedBlocks(grid: BlockGrid, isExact: boolean): Set<number> {
+function findChangedBlocks(grid: BlockGrid, noiseKind: NoiseKind): Set<number> {
   const differingBlocks = findDifferingBlocks(grid);
   const readContrast = createContrastReader(grid);
   return new Set([
     ...findShapeChanges(grid, differingBlocks, readContrast),
-    ...findColorChanges(grid, differingBlocks, readContrast),
-    ...findCoherentChanges(grid, differingBlocks, isExact),
+    ...findColorChanges(grid, differingBlocks, readContrast, noiseKind),
+    ...findCoherentChanges(grid, differingBlocks, noiseKind),
   ]);
 }
 
@@ -60,9 +60,13 @@ export function compareImages(
 ): ImageDifference {
   const bitmapA = createBitmap(imageA);
   const bitmapB = createBitmap(imageB);
-  const { offset, isExact } = alignBitmaps(bitmapA, bitmapB);
+  const { offset, noiseKind } = alignBitmaps(bitmapA, bitmapB);
   const { grid, pageB } = overlayBitmaps(bitmapA, bitmapB, offset);
-  const mask = createChangeMask(grid, findChangedBlocks(grid, isExact), pageB);
+  const mask = createChangeMask(
+    grid,
+    findChangedBlocks(grid, noiseKind),
+    pageB,
+  );
   const changedCells = listSetIndexes(mask.cells);
   return {
     offset,

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { WHOLE_PAGE } from '../../../../core/compare/rects';
+import { FULL_PAGE_RECT } from '../../../../core/geometry/coordinates';
 import type { PageDifference } from '../../../../core/records/comparisons';
 import { chooseRenderPlan } from './chooseRenderPlan';
 import { compareImages } from './compareImages';
@@ -36,7 +36,7 @@ function createUnpairedResult(
     regions: [],
     shift: null,
     resize: null,
-    boundsOfA: WHOLE_PAGE,
+    boundsOfA: FULL_PAGE_RECT,
     maskPng: null,
   };
 }

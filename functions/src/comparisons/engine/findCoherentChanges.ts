@@ -1,3 +1,4 @@
+import type { NoiseKind } from './alignBitmaps';
 import { getBlue, getGreen, getRed } from './bitmap';
 import { getBlockBounds, type BlockGrid } from './blockGrid';
 import { findConnectedComponents } from './connectedComponents';
@@ -71,16 +72,17 @@ function isCoherentChange(grid: BlockGrid, blockIndexes: number[]): boolean {
 /**
  * Finds edits below the noise tolerances, such as a heavier rule or slightly
  * recolored small text, by their differences all having the same sign. Noise
- * can do that locally, so a pair that is not exact is tested only as a whole.
+ * can do that locally, so a noisy pair is tested only as a whole.
  */
 export function findCoherentChanges(
   grid: BlockGrid,
   differingBlocks: number[],
-  isExact: boolean,
+  noiseKind: NoiseKind,
 ): number[] {
   const gridSize = { width: grid.columnCount, height: grid.rowCount };
-  const groups = isExact
-    ? findConnectedComponents(differingBlocks, gridSize)
-    : [differingBlocks];
+  const groups =
+    noiseKind === 'none'
+      ? findConnectedComponents(differingBlocks, gridSize)
+      : [differingBlocks];
   return groups.filter(group => isCoherentChange(grid, group)).flat();
 }

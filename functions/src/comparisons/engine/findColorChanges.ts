@@ -1,10 +1,21 @@
+import type { NoiseKind } from './alignBitmaps';
 import { getBlue, getGreen, getRed } from './bitmap';
 import { getBlockBounds, getNeighborhood, type BlockGrid } from './blockGrid';
 import type { ChannelValues, ContrastReader } from './localContrast';
 
 /** About ΔE 2 on each axis, and above the rounding of a low-quality JPEG's flat areas. */
 const BASE_TOLERANCE: ChannelValues = { luma: 3.5, blue: 5.5, red: 4.5 };
-const CONTRAST_TOLERANCE = 0.16;
+/** Fractions of the local contrast. Compression preserves mean luma but subsamples color. */
+const COMPRESSION_TOLERANCE: ChannelValues = {
+  luma: 0.04,
+  blue: 0.16,
+  red: 0.16,
+};
+const RESAMPLING_TOLERANCE: ChannelValues = {
+  luma: 0.16,
+  blue: 0.16,
+  red: 0.16,
+};
 /** Clipping to the RGB gamut leaks an error in one channel into the others. */
 const CROSS_CHANNEL_TOLERANCE = 0.015;
 
@@ -64,8 +75,11 @@ export function findColorChanges(
   grid: BlockGrid,
   differingBlocks: number[],
   readContrast: ContrastReader,
+  noiseKind: NoiseKind,
 ): number[] {
   const planes = measureDifferences(grid, differingBlocks);
+  const contrastTolerance =
+    noiseKind === 'resampling' ? RESAMPLING_TOLERANCE : COMPRESSION_TOLERANCE;
   return (['luma', 'blue', 'red'] as const).flatMap(channel => {
     const plane = planes[channel];
     const baseTolerance = BASE_TOLERANCE[channel];
@@ -82,7 +96,7 @@ export function findColorChanges(
       const maxContrast = Math.max(contrast.luma, contrast.blue, contrast.red);
       return (
         excess >
-        CONTRAST_TOLERANCE * contrast[channel] +
+        contrastTolerance[channel] * contrast[channel] +
           CROSS_CHANNEL_TOLERANCE * maxContrast
       );
     });

@@ -4,8 +4,9 @@ import type {
   PageShift,
 } from '../../../../core/records/comparisons';
 import type { PageDimensions } from '../../../../core/records/proofs';
-import { getPageSizes, isSameSize } from './chooseRenderPlan';
+import { getPageSizes } from './chooseRenderPlan';
 import type { RenderPlan } from './renderPagePair';
+import { isSameSize } from './renderSize';
 
 /** Programs round A4 to whole points, or do not. */
 const PRINT_SIZE_TOLERANCE_PT = 0.75;

@@ -1,7 +1,12 @@
+import sharp from 'sharp';
 import type { Size } from '../../../../core/geometry/types';
 import type { PageDimensions } from '../../../../core/records/proofs';
 import type { OpenDocument, RgbaImage } from '../../rendering/types';
+import { createBitmap } from './bitmap';
 import { chooseBackdrop, flattenImage } from './flattenTransparency';
+import { getMaxRenderWidth, scaleSize } from './renderSize';
+
+const SUPERSAMPLING_FACTOR = 3;
 
 export interface PageProperties extends PageDimensions {
   index: number;
@@ -19,15 +24,62 @@ export interface RenderPlan {
   sizeB: Size;
 }
 
+function renderPage(
+  { document, page }: DocumentPage,
+  size: Size,
+): Promise<RgbaImage> {
+  return document.renderPixels(page.index, size);
+}
+
+/** Reducing a larger render puts glyphs where they belong, and not on the nearest whole pixel. */
+async function renderSupersampledPage(
+  source: DocumentPage,
+  size: Size,
+): Promise<RgbaImage> {
+  const factor = Math.min(
+    SUPERSAMPLING_FACTOR,
+    getMaxRenderWidth(source.page) / size.width,
+  );
+  const { pixels, width, height } = await renderPage(
+    source,
+    scaleSize(size, factor),
+  );
+  const reduced = await sharp(pixels, { raw: { width, height, channels: 4 } })
+    .resize({ ...size, fit: 'fill' })
+    .raw()
+    .toBuffer();
+  return { ...size, pixels: reduced };
+}
+
+/** An export's last column and row may be partly off the page, so their neighbors replace them. */
+async function renderResampledPage(
+  source: DocumentPage,
+  size: Size,
+): Promise<RgbaImage> {
+  const image = await renderSupersampledPage(source, size);
+  const { words, width, height } = createBitmap(image);
+  if (width > 1 && height > 1) {
+    for (let rowEnd = width; rowEnd <= words.length; rowEnd += width) {
+      words[rowEnd - 1] = words[rowEnd - 2];
+    }
+    words.copyWithin(-width, -2 * width, -width);
+  }
+  return image;
+}
+
 /** Renders both pages as opaque images. */
 export async function renderPagePair(
   sourceA: DocumentPage,
   sourceB: DocumentPage,
   plan: RenderPlan,
 ): Promise<RgbaImage[]> {
+  const isFullDetailA = plan.sizeA.width === sourceA.page.detailWidth;
+  const isFullDetailB = plan.sizeB.width === sourceB.page.detailWidth;
+  const render =
+    isFullDetailA === isFullDetailB ? renderPage : renderResampledPage;
   const images = await Promise.all([
-    sourceA.document.renderPixels(sourceA.page.index, plan.sizeA),
-    sourceB.document.renderPixels(sourceB.page.index, plan.sizeB),
+    render(sourceA, plan.sizeA),
+    render(sourceB, plan.sizeB),
   ]);
   const pages = [sourceA.page, sourceB.page];
   const transparentImages = images.filter(

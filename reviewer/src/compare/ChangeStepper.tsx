@@ -1,0 +1,62 @@
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import type { Dispatch, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  CompareAction,
+  CompareState,
+} from '../../../core/compare/compareState';
+import { summarizeChanges } from '../../../core/compare/summary';
+import { IconButton } from '../components/Button';
+import { ComparisonProgress } from './ComparisonProgress';
+import type { ComparisonQuery } from './useComparisons';
+
+interface ChangeStepperProps {
+  state: CompareState;
+  query: ComparisonQuery;
+  dispatch: Dispatch<CompareAction>;
+}
+
+export function ChangeStepper({
+  state,
+  query,
+  dispatch,
+}: ChangeStepperProps): ReactNode {
+  const { t, i18n } = useTranslation('compare');
+  const { title, details, previousChange, nextChange } = summarizeChanges(
+    t,
+    i18n.language,
+    state,
+    query,
+  );
+
+  return (
+    <div className="change-stepper">
+      <div className="change-summary" role="status">
+        <strong>{title}</strong>
+        {details.map(detail => (
+          <p key={detail}>{detail}</p>
+        ))}
+      </div>
+      {previousChange && nextChange && (
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('changes.previous')}
+            onClick={() =>
+              dispatch({ type: 'show-change', position: previousChange })
+            }
+          />
+          <IconButton
+            variant="primary"
+            icon={ChevronRight}
+            label={t('changes.next')}
+            onClick={() =>
+              dispatch({ type: 'show-change', position: nextChange })
+            }
+          />
+        </>
+      )}
+      <ComparisonProgress query={query} pair={state.pair} />
+    </div>
+  );
+}
