@@ -19,6 +19,8 @@ export interface Draft {
   markHistory: Mark[];
   text: string;
   replyTextsByThreadId: Partial<Record<string, string>>;
+  /** An unsaved change to a stored comment. */
+  edit: { commentId: string; text: string } | null;
 }
 
 export type DraftAction =
@@ -31,6 +33,7 @@ export type DraftAction =
   /** Recovers the text of a comment that cannot be retried. */
   | { type: 'append-text'; text: string }
   | { type: 'set-reply-text'; threadId: string; text: string }
+  | { type: 'set-edit'; edit: Draft['edit'] }
   | { type: 'clear' };
 
 export const EMPTY_DRAFT: Draft = {
@@ -40,6 +43,7 @@ export const EMPTY_DRAFT: Draft = {
   markHistory: [],
   text: '',
   replyTextsByThreadId: {},
+  edit: null,
 };
 
 export function getDraftMark(draft: Draft): Mark | null {
@@ -49,6 +53,7 @@ export function getDraftMark(draft: Draft): Mark | null {
 export function hasDraftContent(draft: Draft): boolean {
   return (
     draft.text !== '' ||
+    draft.edit !== null ||
     draft.markHistory.length > 0 ||
     Object.keys(draft.replyTextsByThreadId).length > 0
   );
@@ -65,13 +70,18 @@ function joinParagraphs(texts: (string | undefined)[]): string {
 
 /** Marks and threads belong to the previous version, so only the typed text carries over. */
 function moveToVersion(draft: Draft, versionId: string): Draft {
-  const texts = [draft.text, ...Object.values(draft.replyTextsByThreadId)];
+  const texts = [
+    draft.text,
+    ...Object.values(draft.replyTextsByThreadId),
+    draft.edit?.text,
+  ];
   return {
     ...draft,
     versionId,
     markHistory: [],
     text: joinParagraphs(texts),
     replyTextsByThreadId: {},
+    edit: null,
   };
 }
 
@@ -112,6 +122,8 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
       return { ...draft, text: joinParagraphs([draft.text, action.text]) };
     case 'set-reply-text':
       return setReplyText(draft, action.threadId, action.text);
+    case 'set-edit':
+      return { ...draft, edit: action.edit };
     case 'clear':
       return { ...draft, tool: null, markHistory: [], text: '' };
   }

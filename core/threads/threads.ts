@@ -76,3 +76,9 @@ export function getPageThreads(
     (thread): thread is MarkedThread => thread.mark?.pageIndex === pageIndex,
   );
 }
+
+export function hasFailedComment(thread: Thread): boolean {
+  return thread.comments.some(
+    comment => comment.outboxEntry?.status === 'failed',
+  );
+}
