@@ -3,7 +3,7 @@ import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { isOfficeKind, MIME_TYPES } from '../../../core/fileKinds';
-import type { FileKind, OfficeKind } from '../../../core/records/proofs';
+import type { OfficeKind } from '../../../core/records/proofs';
 import type { OfficeConverter } from '../office/officeConverter';
 import { loadRaster } from './encodeRaster';
 import { identifyFile } from './identifyFile';
@@ -13,20 +13,22 @@ import { openPdfSource } from './openPdfSource';
 import { renderPages } from './renderPages';
 import { renderTiles } from './renderTiles';
 import type { DocumentRenderer, OpenDocument } from './types';
-import { createWorkerPool, type WorkerPoolOptions } from './workerPool';
+import { createWorkerPool } from './workerPool';
 
-export interface RendererOptions extends WorkerPoolOptions {
+export interface RendererOptions {
+  /** Absolute path of the module built from worker.ts. */
+  workerPath: string;
   officeConverter: OfficeConverter;
 }
 
 export function createRenderer({
+  workerPath,
   officeConverter,
-  ...poolOptions
 }: RendererOptions): DocumentRenderer {
   // The libvips cache would keep deleted temporary files open.
   sharp.cache(false);
   sharp.concurrency(availableParallelism());
-  const pool = createWorkerPool(poolOptions);
+  const pool = createWorkerPool(workerPath);
 
   async function openOfficeDocument(
     kind: OfficeKind,
@@ -52,7 +54,7 @@ export function createRenderer({
 
   return {
     async openDocument(inputPath, originalName) {
-      const kind: FileKind = await identifyFile(inputPath, originalName);
+      const kind = await identifyFile(inputPath, originalName);
       if (isOfficeKind(kind)) {
         return openOfficeDocument(kind, inputPath);
       }
@@ -75,7 +77,11 @@ function toOpenDocument(source: PageSource): OpenDocument {
     renderPages: onPage => renderPages(source, onPage),
     renderTiles: (pageIndex, tiles) => renderTiles(source, pageIndex, tiles),
     async renderPixels(pageIndex, size, region = getFullViewport(size).region) {
-      const raster = await source.renderViewport(pageIndex, { size, region });
+      const raster = await source.renderViewport(
+        pageIndex,
+        { size, region },
+        source.pages.length,
+      );
       const pixels =
         raster.channels === 4
           ? raster.pixels

@@ -50,13 +50,15 @@ function createPdfSource(
   async function renderBands(
     pageIndex: number,
     { size, region }: Viewport,
-    maxBandCount: number,
+    concurrentPageCount: number,
     shouldMeasureImages: boolean,
   ): Promise<RenderedRegion> {
     const { imagePixelCount, physicalSize } = pages[pageIndex];
     const bands = splitIntoBands(
       region,
-      imagePixelCount > MAX_BANDED_IMAGE_PIXELS ? 1 : maxBandCount,
+      imagePixelCount > MAX_BANDED_IMAGE_PIXELS
+        ? 1
+        : Math.floor(pool.workerCount / concurrentPageCount),
     );
     const results = await Promise.all(
       bands.map((band, bandIndex) =>
@@ -86,7 +88,7 @@ function createPdfSource(
       const { raster, lowResolutionImages } = await renderBands(
         pageIndex,
         getFullViewport(dimensions[pageIndex]),
-        Math.floor(pool.workerCount / pages.length),
+        pages.length,
         imagePixelCount > 0,
       );
       return {
@@ -94,11 +96,11 @@ function createPdfSource(
         printFacts: { ...facts, trimSize, bleedPt, lowResolutionImages },
       };
     },
-    async renderViewport(pageIndex, viewport) {
+    async renderViewport(pageIndex, viewport, concurrentPageCount) {
       const { raster } = await renderBands(
         pageIndex,
         viewport,
-        pool.getIdleWorkerCount(),
+        concurrentPageCount,
         false,
       );
       return raster;

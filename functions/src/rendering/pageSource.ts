@@ -27,7 +27,12 @@ export interface PageSource {
   pageConcurrency: number;
   /** Renders the whole page at its base size. */
   renderPage(pageIndex: number): Promise<PageRaster>;
-  renderViewport(pageIndex: number, viewport: Viewport): Promise<Raster>;
+  /** Workers are divided among `concurrentPageCount` pages that the caller renders at once. */
+  renderViewport(
+    pageIndex: number,
+    viewport: Viewport,
+    concurrentPageCount: number,
+  ): Promise<Raster>;
   close(): Promise<void>;
 }
 

@@ -33,7 +33,7 @@ export async function renderTiles(
   const images = new Array<EncodedImage>(tiles.length);
   for (const { level, region, tileIndexes } of groupTiles(page, tiles)) {
     const size = getLevelSize(page, level);
-    const raster = await source.renderViewport(pageIndex, { size, region });
+    const raster = await source.renderViewport(pageIndex, { size, region }, 1);
     const hasTransparency = hasTransparentPixels(raster);
     await Promise.all(
       tileIndexes.map(async tileIndex => {

@@ -8,17 +8,10 @@ import type { TaskInput, TaskName, TaskOutput, TaskResponse } from './worker';
 
 const MAX_WORKER_COUNT = 4;
 const MAX_WORKER_HEAP_MB = 1024;
-const DEFAULT_TASK_TIMEOUT_MS = 2 * MINUTE_MS;
-
-export interface WorkerPoolOptions {
-  /** Absolute path of the module built from worker.ts. */
-  workerPath: string;
-  taskTimeoutMs?: number;
-}
+const TASK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface WorkerPool {
   workerCount: number;
-  getIdleWorkerCount(): number;
   /** A task that times out or crashes its worker rejects as `unreadable`, and the worker is replaced. */
   runTask<Name extends TaskName>(
     name: Name,
@@ -27,10 +20,7 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-export function createWorkerPool({
-  workerPath,
-  taskTimeoutMs = DEFAULT_TASK_TIMEOUT_MS,
-}: WorkerPoolOptions): WorkerPool {
+export function createWorkerPool(workerPath: string): WorkerPool {
   const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
   // Queuing ahead of Piscina keeps waiting time out of a task's timeout.
   const limitConcurrency = pLimit(workerCount);
@@ -51,7 +41,7 @@ export function createWorkerPool({
     const response = (await piscina
       .run(
         { name, input },
-        { signal: AbortSignal.timeout(taskTimeoutMs), name: 'handleTask' },
+        { signal: AbortSignal.timeout(TASK_TIMEOUT_MS), name: 'handleTask' },
       )
       .catch(throwUnreadable)) as TaskResponse<Name>;
     if ('errorCode' in response) {
@@ -62,13 +52,6 @@ export function createWorkerPool({
 
   return {
     workerCount,
-    getIdleWorkerCount: () =>
-      Math.max(
-        0,
-        workerCount -
-          limitConcurrency.activeCount -
-          limitConcurrency.pendingCount,
-      ),
     runTask: (name, input) => limitConcurrency(() => runTask(name, input)),
     close: async () => piscina?.destroy(),
   };

@@ -2,7 +2,7 @@ import sharp, { type FailOnOptions, type Sharp } from 'sharp';
 import { MAX_IMAGE_PIXELS } from '../../../../core/limits';
 import { cropImage } from '../encodeRaster';
 import type { Viewport } from '../pageSource';
-import type { ImagePage } from './readImagePages';
+import { MAX_CHANNEL_COUNT, type ImagePage } from './readImagePages';
 
 const DECODE_TIMEOUT_SECONDS = 180;
 const JPEG_DATA_LOSS_PATTERN = /premature end|bad \w+ code|instead of RST/i;
@@ -37,6 +37,7 @@ async function decodeViewport(
       failOn,
       autoOrient: true,
       limitInputPixels: MAX_IMAGE_PIXELS,
+      limitInputChannels: MAX_CHANNEL_COUNT,
     }).timeout({ seconds: DECODE_TIMEOUT_SECONDS });
     return page.isDeviceCmyk
       ? image.pipelineColourspace('cmyk').toColourspace('cmyk')

@@ -25,6 +25,8 @@ const SCREEN_DPI_VALUES = [72, 96, 144, 192, 216];
 // Leaves room for the thumbnails and pyramid levels of every page.
 const MAX_TIFF_DIRECTORIES = 20 * MAX_PAGE_COUNT;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
+/** The most that Photoshop allows, spot inks and saved selections included. */
+export const MAX_CHANNEL_COUNT = 56;
 
 export interface ImagePage {
   inputPath: string;
@@ -74,6 +76,7 @@ function readMetadata(inputPath: string, page: number): Promise<Metadata> {
   return sharp(inputPath, {
     page,
     limitInputPixels: false,
+    limitInputChannels: MAX_CHANNEL_COUNT,
     failOn: 'error',
   }).metadata();
 }

@@ -5,6 +5,7 @@ import { withBuffer } from './memory';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const EPDF_RENDER_WIDGETS = 0x8000;
 
 // `format` is FPDFBitmap_BGR or FPDFBitmap_BGRA; `color` is ARGB.
 const WHITE_PAPER = { channels: 3, format: 2, color: 0xffffffff } as const;
@@ -40,7 +41,7 @@ export function rasterizePage(
       size.width,
       size.height,
       0,
-      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
+      FPDF_ANNOT | EPDF_RENDER_WIDGETS | FPDF_REVERSE_BYTE_ORDER,
     );
     fn.FPDFBitmap_Destroy(bitmap);
     return {

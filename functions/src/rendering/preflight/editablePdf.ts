@@ -1,6 +1,10 @@
 import {
   IncrementalDocumentSnapshot,
+  PDFArray,
+  PDFDict,
   PDFParser,
+  PDFStream,
+  type PDFObject,
   PDFWriter,
   type PDFContext,
   type PDFRef,
@@ -74,4 +78,27 @@ export async function parseEditablePdf(bytes: Buffer): Promise<EditablePdf> {
       ).serializeToBuffer();
     },
   };
+}
+
+export type Container = PDFArray | PDFDict;
+
+/** Visits every dictionary and array in the file. `editContainer` returns whether it modified one. */
+export function editContainers(
+  { context, changedRefs }: EditablePdf,
+  editContainer: (container: Container) => boolean,
+): void {
+  function visitObject(ref: PDFRef, object: PDFObject): void {
+    const container = object instanceof PDFStream ? object.dict : object;
+    if (container instanceof PDFDict || container instanceof PDFArray) {
+      if (editContainer(container)) {
+        changedRefs.add(ref);
+      }
+      const children =
+        container instanceof PDFDict ? container.values() : container.asArray();
+      children.forEach(child => visitObject(ref, child));
+    }
+  }
+  context
+    .enumerateIndirectObjects()
+    .forEach(([ref, object]) => visitObject(ref, object));
 }

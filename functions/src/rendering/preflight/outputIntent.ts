@@ -1,14 +1,11 @@
-import {
-  PDFArray,
-  PDFDict,
-  PDFName,
-  PDFStream,
-  type PDFObject,
-  type PDFRef,
-} from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, PDFName, type PDFRef } from '@cantoo/pdf-lib';
 import { PROCESS_INKS } from './colorSpaces';
 import { parseNameOperand, replaceNameOperand } from './contentOperations';
-import type { EditablePdf } from './editablePdf';
+import {
+  editContainers,
+  type Container,
+  type EditablePdf,
+} from './editablePdf';
 import { getEntry, toElements, toName, toNumber } from './pdfObjects';
 
 // A PDF/X file names the press profile for its DeviceCMYK colors as its output
@@ -18,15 +15,10 @@ import { getEntry, toElements, toName, toNumber } from './pdfObjects';
 export const DEFAULT_CMYK = 'DefaultCMYK';
 
 const DEVICE_CMYK_NAME = PDFName.of('DeviceCMYK');
-// A profile's alternate space and a group's blending space must stay as they are.
-const EXEMPT_KEYS = [PDFName.of('Alternate'), PDFName.of('CS')];
 
 /** Returns the output intent's color space, or null when there is no CMYK one. */
-export function applyOutputIntent({
-  context,
-  catalog,
-  changedRefs,
-}: EditablePdf): PDFRef | null {
+export function applyOutputIntent(pdf: EditablePdf): PDFRef | null {
+  const { context, catalog } = pdf;
   const intent = toElements(getEntry(catalog, 'OutputIntents')).find(
     candidate =>
       toNumber(getEntry(candidate, 'DestOutputProfile', 'N')) ===
@@ -37,15 +29,7 @@ export function applyOutputIntent({
   }
   const profile = intent.get(PDFName.of('DestOutputProfile'));
   const colorSpace = context.register(context.obj(['ICCBased', profile]));
-  for (const [ref, object] of context.enumerateIndirectObjects()) {
-    // Modifying an image would copy its data into the update.
-    const usesDefaultCmyk =
-      toName(getEntry(object, 'Subtype')) === 'Image' &&
-      getEntry(object, 'ColorSpace') === DEVICE_CMYK_NAME;
-    if (!usesDefaultCmyk && replaceDeviceCmyk(object, colorSpace)) {
-      changedRefs.add(ref);
-    }
-  }
+  editContainers(pdf, container => replaceDeviceCmyk(container, colorSpace));
   return colorSpace;
 }
 
@@ -69,26 +53,20 @@ export function tagColorOperation(
   }
 }
 
-/** Returns whether `object` or a direct descendant was modified. */
-function replaceDeviceCmyk(object: PDFObject, colorSpace: PDFRef): boolean {
-  let isModified = false;
-  function replaceChild(child: PDFObject): PDFObject {
-    if (child === DEVICE_CMYK_NAME || replaceDeviceCmyk(child, colorSpace)) {
-      isModified = true;
-    }
-    return child === DEVICE_CMYK_NAME ? colorSpace : child;
-  }
-
-  const container = object instanceof PDFStream ? object.dict : object;
+function replaceDeviceCmyk(container: Container, colorSpace: PDFRef): boolean {
   if (container instanceof PDFArray) {
-    container
-      .asArray()
-      .forEach((child, index) => container.set(index, replaceChild(child)));
-  } else if (container instanceof PDFDict) {
-    container
-      .entries()
-      .filter(([key]) => !EXEMPT_KEYS.includes(key))
-      .forEach(([key, child]) => container.set(key, replaceChild(child)));
+    const index = container.indexOf(DEVICE_CMYK_NAME);
+    if (index !== undefined) {
+      container.set(index, colorSpace);
+    }
+    return index !== undefined;
   }
-  return isModified;
+  // Images use DEFAULT_CMYK instead, since modifying one would copy its data into the update.
+  const isCmykShading =
+    container.has(PDFName.of('ShadingType')) &&
+    getEntry(container, 'ColorSpace') === DEVICE_CMYK_NAME;
+  if (isCmykShading) {
+    container.set(PDFName.of('ColorSpace'), colorSpace);
+  }
+  return isCmykShading;
 }

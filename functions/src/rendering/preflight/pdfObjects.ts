@@ -34,6 +34,17 @@ export function getEntry(
   }, object);
 }
 
+/** Pages and form fields inherit some entries from their Parent chain. */
+export function getInheritedEntry(
+  node: OptionalObject,
+  key: string,
+): OptionalObject {
+  return (
+    node &&
+    (getEntry(node, key) ?? getInheritedEntry(getEntry(node, 'Parent'), key))
+  );
+}
+
 /** The elements of an array. Any other object counts as an array of itself. */
 export function toElements(object: OptionalObject): OptionalObject[] {
   if (object instanceof PDFArray) {

@@ -3,8 +3,14 @@ import type { PrintFacts } from '../../../../core/records/printFacts';
 import { isSpotInk } from './colorSpaces';
 import { ContentScanner, type PageScan } from './contentScanner';
 import { parseEditablePdf, type EditablePdf } from './editablePdf';
+import { hasFormFields, removeStaleAppearances } from './formFields';
 import { applyOutputIntent } from './outputIntent';
-import { getEntry, toElements, type OptionalObject } from './pdfObjects';
+import {
+  getEntry,
+  getInheritedEntry,
+  toElements,
+  type OptionalObject,
+} from './pdfObjects';
 import { getUnembeddedFontName, substituteFonts } from './unembeddedFonts';
 
 // These bound the size of the stored page record.
@@ -44,10 +50,9 @@ export async function preflightPages(
   const pages = pageRefs.map(pageRef =>
     preflightPage(pdf, pageRef, outputIntent),
   );
+  removeStaleAppearances(pdf);
   // Typed form values can be in any script.
-  const hasFormFields =
-    toElements(getEntry(pdf.catalog, 'AcroForm', 'Fields')).length > 0;
-  const needsFallbackFonts = substituteFonts(pdf) || hasFormFields;
+  const needsFallbackFonts = substituteFonts(pdf) || hasFormFields(pdf);
   // A PDF exported with editing data has AIPDFPrivateData1 instead.
   const nativeData = getEntry(
     pdf.context.lookup(pageRefs[0]),
@@ -86,7 +91,7 @@ function preflightPage(
   const edited = new ContentScanner(
     scan,
     getEntry(page, 'Contents'),
-    getPageResources(page),
+    getInheritedEntry(page, 'Resources'),
   ).scanContent();
   if (edited) {
     page.set(PDFName.Contents, context.register(context.stream(edited.bytes)));
@@ -115,13 +120,6 @@ function preflightPage(
       usesCmyk: !inks.every(isSpotInk),
     },
   };
-}
-
-function getPageResources(node: OptionalObject): OptionalObject {
-  return (
-    node &&
-    (getEntry(node, 'Resources') ?? getPageResources(getEntry(node, 'Parent')))
-  );
 }
 
 function toNameList(names: string[]): string[] {

@@ -1,6 +1,6 @@
 import { PDFDict, PDFName, PDFNumber } from '@cantoo/pdf-lib';
 import { selectSubstituteAlias } from '../../fonts/fontSubstitution';
-import type { EditablePdf } from './editablePdf';
+import { editContainers, type EditablePdf } from './editablePdf';
 import {
   getEntry,
   toElements,
@@ -36,39 +36,42 @@ export function getUnembeddedFontName(font: OptionalObject): string | null {
  * substitutes cover only Western European letters. Returns whether any of them
  * may need glyphs from the fallback fonts.
  */
-export function substituteFonts({
-  context,
-  changedRefs,
-}: EditablePdf): boolean {
-  let needsFallbackFonts = false;
-  for (const [ref, font] of context.enumerateIndirectObjects()) {
+export function substituteFonts(pdf: EditablePdf): boolean {
+  const fontNames = new Map<PDFDict, string>();
+  editContainers(pdf, font => {
     const fontName = getUnembeddedFontName(font);
-    if (fontName === null || !(font instanceof PDFDict)) {
-      continue;
+    if (fontName !== null && font instanceof PDFDict) {
+      fontNames.set(font, fontName);
     }
-    if (SIGNIFICANT_NAME.test(fontName)) {
-      needsFallbackFonts = true;
-      continue;
-    }
-    const flags = toNumber(getEntry(getDescriptor(font), 'Flags')) ?? 0;
-    const alias = PDFName.of(selectSubstituteAlias(fontName, flags));
-    const descendant = getDescendantFont(font);
-    const hasGlyphNames =
-      getEntry(font, 'Encoding', 'Differences') !== undefined;
-    font.set(PDFName.of('BaseFont'), alias);
-    if (descendant instanceof PDFDict) {
-      const renamed = descendant.clone();
-      renamed.set(PDFName.of('BaseFont'), alias);
-      // The map holds glyph indexes of the missing font.
-      renamed.delete(PDFName.of('CIDToGIDMap'));
-      font.set(PDFName.of('DescendantFonts'), context.obj([renamed]));
-    } else if (hasGlyphNames) {
-      enableGlyphFallback(font, flags);
-    }
-    needsFallbackFonts ||= descendant !== undefined || hasGlyphNames;
-    changedRefs.add(ref);
+    return fontName !== null;
+  });
+  return [...fontNames]
+    .map(([font, fontName]) => substituteFont(font, fontName))
+    .includes(true);
+}
+
+function substituteFont(font: PDFDict, fontName: string): boolean {
+  if (SIGNIFICANT_NAME.test(fontName)) {
+    return true;
   }
-  return needsFallbackFonts;
+  const flags = toNumber(getEntry(getDescriptor(font), 'Flags')) ?? 0;
+  const alias = PDFName.of(selectSubstituteAlias(fontName, flags));
+  font.set(PDFName.of('BaseFont'), alias);
+
+  const descendant = getDescendantFont(font);
+  if (descendant instanceof PDFDict) {
+    const renamed = descendant.clone();
+    renamed.set(PDFName.of('BaseFont'), alias);
+    // The map holds glyph indexes of the missing font.
+    renamed.delete(PDFName.of('CIDToGIDMap'));
+    font.set(PDFName.of('DescendantFonts'), font.context.obj([renamed]));
+    return true;
+  }
+  const hasGlyphNames = getEntry(font, 'Encoding', 'Differences') !== undefined;
+  if (hasGlyphNames) {
+    enableGlyphFallback(font, flags);
+  }
+  return hasGlyphNames;
 }
 
 /** Among simple fonts, PDFium falls back only for nonsymbolic TrueType without ToUnicode. */
