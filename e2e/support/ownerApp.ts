@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
+import type { StackConnection } from '../../dev/stack/connectToStack';
 
 // Drives the phone app's browser preview in English.
 
@@ -27,6 +28,22 @@ export function getFileRow(app: Page, fileName: string) {
 /** The version picker and status chip of File detail. */
 export function getVersionHeader(app: Page) {
   return app.getByTestId('version-header');
+}
+
+/** Starts on Sign in. Types the address in capitals and the code with spaces. */
+export async function signInWithMailedCode(
+  app: Page,
+  stack: StackConnection,
+  email: string,
+) {
+  await app.getByRole('textbox', { name: 'Email' }).fill(email.toUpperCase());
+  await getAppButton(app, 'Send code').click();
+  await expect.poll(() => stack.readMail(email)).toHaveLength(1);
+  const [message] = await stack.readMail(email);
+  const [code] = message.text.match(/\b\d{6}\b/)!;
+  await app
+    .getByRole('textbox', { name: 'Code' })
+    .fill(` ${code.slice(0, 3)} ${code.slice(3)} `);
 }
 
 export async function openTab(app: Page, name: string) {
