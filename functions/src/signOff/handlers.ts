@@ -1,1 +1,3 @@
-export {};
+export { exportCertificate } from './exportCertificate';
+export { exportFeedback } from './exportFeedback';
+export { getOriginal } from './getOriginal';

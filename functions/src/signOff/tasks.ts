@@ -1,1 +1,2 @@
-export {};
+export { storeCertificate } from './storeCertificate';
+export { storeFeedback } from './storeFeedback';
