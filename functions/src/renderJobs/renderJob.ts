@@ -19,7 +19,8 @@ export const RUNNING_LEASE_MS = 10 * MINUTE_MS;
  */
 export interface RenderJob extends FileRecord {
   versionId: string;
-  state: 'queued' | 'running';
+  /** The run that claimed the job; null while it is queued. */
+  runId: string | null;
   leaseExpiresAt: EpochMillis;
 }
 
@@ -43,7 +44,7 @@ export function enqueueRenderJob(
     ownerId: version.ownerId,
     fileId: version.fileId,
     versionId: version.id,
-    state: 'queued',
+    runId: null,
     leaseExpiresAt: getCurrentTime() + QUEUED_LEASE_MS,
   });
 }
@@ -95,17 +96,20 @@ export async function claimRenderJob(
   { firestore, getCurrentTime }: BaseServices,
   jobId: string,
 ): Promise<Attempt | null> {
+  const runId = randomUUID();
   const attempt = await withCurrentAttempt(
     firestore,
     jobId,
     (transaction, { job }) => {
-      if (job.state === 'queued') {
+      if (job.runId === null) {
         transaction.update(getCollection(firestore, 'renderJobs').doc(jobId), {
-          state: 'running',
+          runId,
           leaseExpiresAt: getCurrentTime() + RUNNING_LEASE_MS,
         });
       }
     },
   );
-  return attempt?.job.state === 'queued' ? attempt : null;
+  // The SDK repeats a transaction whose commit response was lost; it then reads its own runId.
+  const claimedRunId = attempt?.job.runId ?? runId;
+  return claimedRunId === runId ? attempt : null;
 }
