@@ -1,11 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { getActiveCount } from '../../../core/fileUsage';
 import type { ProofFile, Upload } from '../../../core/records/proofs';
 import { getSearchTerms } from '../../../core/search';
 import { getCollection } from '../database/collections';
 import { enqueueDeletion } from '../deletion/deletionJob';
 import { createLink, createShareToken, getLinkReference } from '../links/link';
 import type { BaseServices } from '../services';
-import { adjustUsage, getActiveCount } from './usage';
+import { adjustUsage } from './usage';
 
 // Each write adjusts the owner's usage in the same transaction, which keeps it exact.
 

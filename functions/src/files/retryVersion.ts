@@ -1,3 +1,4 @@
+import { getVersionQuotaRequest } from '../../../core/fileUsage';
 import type { ParsedInput } from '../../../core/operations';
 import { getCollection } from '../database/collections';
 import { recordChange } from '../links/link';
@@ -8,7 +9,7 @@ import { consumeUploadLimit } from '../uploads/consumeUploadLimit';
 import { assertNotArchived } from './fileChecks';
 import { updateFile } from './fileWrites';
 import { readOwnedVersion, readUser } from './ownerRecords';
-import { assertWithinQuota, getVersionQuotaRequest } from './usage';
+import { assertWithinQuota } from './usage';
 
 /** Does nothing unless the version has failed, so a repeated request starts one job. */
 export async function retryVersion(

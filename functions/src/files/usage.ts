@@ -9,20 +9,13 @@ import {
   type QuotaRequest,
   type QuotaUsage,
 } from '../../../core/quota';
-import type { ProofFile, Version } from '../../../core/records/proofs';
+import type { Version } from '../../../core/records/proofs';
 import { getCollection } from '../database/collections';
 import type { ApiServices } from '../services';
 
 export interface UsageDelta {
   storageBytes: number;
   activeFileCount: number;
-}
-
-/** The file's share of `activeFileCount`: 0 when archived or when its only version failed. */
-export function getActiveCount(file: ProofFile): 0 | 1 {
-  const hasCountedVersion =
-    file.latestVersionId !== null || file.status === 'processing';
-  return file.state === 'active' && hasCountedVersion ? 1 : 0;
 }
 
 /** The version's share of `storageBytes`. */
@@ -43,16 +36,6 @@ export function adjustUsage(
     storageBytes: FieldValue.increment(delta.storageBytes),
     activeFileCount: FieldValue.increment(delta.activeFileCount),
   });
-}
-
-/** The quota needed to process `sizeBytes` after `readyVersionCount` ready versions. */
-export function getVersionQuotaRequest(
-  readyVersionCount: number,
-  sizeBytes: number,
-): QuotaRequest {
-  return readyVersionCount === 0
-    ? { action: 'create-file', sizeBytes }
-    : { action: 'add-version', sizeBytes, versionCount: readyVersionCount };
 }
 
 export function assertWithinQuota(

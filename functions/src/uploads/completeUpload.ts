@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../core/errors';
+import { getVersionQuotaRequest } from '../../../core/fileUsage';
 import type { ParsedInput } from '../../../core/operations';
 import type { CompletedUpload } from '../../../core/operations/files';
 import type { Upload } from '../../../core/records/proofs';
@@ -7,7 +8,7 @@ import { getCollection } from '../database/collections';
 import { assertAcceptsVersion } from '../files/fileChecks';
 import { insertFile, updateFile } from '../files/fileWrites';
 import { readOwnedFile, readUser } from '../files/ownerRecords';
-import { assertWithinQuota, getVersionQuotaRequest } from '../files/usage';
+import { assertWithinQuota } from '../files/usage';
 import { recordChange } from '../links/link';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';

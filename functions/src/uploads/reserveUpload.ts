@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
+import { getVersionQuotaRequest } from '../../../core/fileUsage';
 import { UPLOAD_RESERVATION_TTL_MS } from '../../../core/limits';
 import type { ParsedInput } from '../../../core/operations';
 import type {
@@ -11,7 +12,7 @@ import { getCollection, getRecords } from '../database/collections';
 import { deriveId } from '../database/ids';
 import { assertAcceptsVersion } from '../files/fileChecks';
 import { readOwnedFile, readUser } from '../files/ownerRecords';
-import { assertWithinQuota, getVersionQuotaRequest } from '../files/usage';
+import { assertWithinQuota } from '../files/usage';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
 import { getStagingKey } from '../storage/objectKeys';
