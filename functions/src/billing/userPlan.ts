@@ -20,9 +20,10 @@ export async function readBillingAccount(
   if (!user.exists) {
     return null;
   }
-  const entitlements = await transaction.get(
-    getCollection(firestore, 'entitlements').where('ownerId', '==', userId),
-  );
+  // Every entitlement write also writes the user document, so that one lock is sufficient.
+  const entitlements = await getCollection(firestore, 'entitlements')
+    .where('ownerId', '==', userId)
+    .get();
   return { userId, entitlements: getRecords(entitlements) };
 }
 
