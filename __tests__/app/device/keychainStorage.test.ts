@@ -1,0 +1,44 @@
+import { nativeKeychain } from './support/nativeModules';
+import { keychainStorage } from '../../../src/device/keychainStorage';
+
+const SESSION_KEY = 'firebase:authUser:api-key:[DEFAULT]';
+
+beforeEach(() => {
+  const entries = new Map<string, object>();
+  nativeKeychain.setGenericPasswordForOptions.mockImplementation(
+    async ({ service }, username, password) =>
+      entries.set(service, { username, password }),
+  );
+  nativeKeychain.getGenericPasswordForOptions.mockImplementation(
+    async ({ service }) => entries.get(service) ?? false,
+  );
+  nativeKeychain.resetGenericPasswordForOptions.mockImplementation(
+    async ({ service }) => entries.delete(service),
+  );
+});
+
+test('keeps the session when Firebase Auth removes its probe key', async () => {
+  await keychainStorage.setItem(SESSION_KEY, 'session');
+
+  await keychainStorage.setItem('__sak', '1');
+  await keychainStorage.removeItem('__sak');
+
+  expect(await keychainStorage.getItem(SESSION_KEY)).toBe('session');
+});
+
+test('returns null for a removed entry', async () => {
+  await keychainStorage.setItem(SESSION_KEY, 'session');
+
+  await keychainStorage.removeItem(SESSION_KEY);
+
+  expect(await keychainStorage.getItem(SESSION_KEY)).toBeNull();
+});
+
+test('returns null for an entry that cannot be decrypted', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  nativeKeychain.getGenericPasswordForOptions.mockRejectedValue(
+    new Error('Decryption failed'),
+  );
+
+  expect(await keychainStorage.getItem(SESSION_KEY)).toBeNull();
+});
