@@ -13,8 +13,8 @@ import PurchaseStatus from '../components/billing/PurchaseStatus';
 import UpgradeCard from '../components/billing/UpgradeCard';
 import Button from '../components/Button';
 import { commonStyles } from '../components/commonStyles';
+import LegalLinks from '../components/LegalLinks';
 import ScreenScrollView from '../components/ScreenScrollView';
-import { useServices } from '../context/ServicesContext';
 import { useUser } from '../context/SessionContext';
 import { usePlan } from '../hooks/billing/usePlan';
 import { usePlanPurchase } from '../hooks/billing/usePlanPurchase';
@@ -23,7 +23,6 @@ import { useRecords } from '../hooks/useRecords';
 
 export default function PlanScreen(): ReactElement {
   const { t } = useTranslation('billing');
-  const { config } = useServices();
   const user = useUser();
   const plan = usePlan();
   const isOnline = useIsOnline();
@@ -63,10 +62,7 @@ export default function PlanScreen(): ReactElement {
         <AppText variant="caption" color="textSecondary" align="center">
           {t('renewalTerms')}
         </AppText>
-        <View style={[commonStyles.wrappingRow, styles.links]}>
-          <LinkButton label={t('terms')} url={config.termsUrl} />
-          <LinkButton label={t('privacy')} url={config.privacyUrl} />
-        </View>
+        <LegalLinks />
       </ScreenScrollView>
     </>
   );
@@ -74,5 +70,4 @@ export default function PlanScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  links: { justifyContent: 'center', rowGap: 0 },
 });

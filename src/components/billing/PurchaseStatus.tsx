@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { Plan } from '../../../core/records/accounts';
 import type { PurchaseOutcome } from '../../api/purchases';
 import type { PlanPurchase } from '../../hooks/billing/usePlanPurchase';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import Notice from '../Notice';
 
@@ -54,12 +54,7 @@ export default function PurchaseStatus({
     status === 'failed'
       ? getErrorMessage(purchase.error)
       : status && t(`status.${status}`);
-
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message ?? null);
 
   if (!status || !message) {
     return null;
