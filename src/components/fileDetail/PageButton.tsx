@@ -12,6 +12,8 @@ interface PageButtonProps {
   page: Page;
   imageKey: string;
   maxSize: Size;
+  /** Another button opens the same page, so screen readers skip this one. */
+  isDuplicate?: boolean;
 }
 
 /** Opens the page in the Viewer. */
@@ -19,6 +21,7 @@ export default function PageButton({
   page,
   imageKey,
   maxSize,
+  isDuplicate = false,
 }: PageButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,6 +34,8 @@ export default function PageButton({
   return (
     <Touchable
       aria-label={t('page', { number: pageIndex + 1 })}
+      aria-hidden={isDuplicate}
+      tabIndex={isDuplicate ? -1 : 0}
       onPress={() =>
         navigation.navigate('Viewer', { fileId, versionId, pageIndex })
       }

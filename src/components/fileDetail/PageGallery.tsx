@@ -18,11 +18,12 @@ interface PageGalleryProps {
   pages: Page[];
 }
 
-/** The first page at large size, above thumbnails of the rest. */
+/** The first page at large size, above thumbnails of every page. */
 export default function PageGallery({ pages }: PageGalleryProps): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [firstPage, ...otherPages] = pages;
+  const [firstPage] = pages;
+  const hasThumbnails = pages.length > 1;
   const columnWidth = Math.min(
     window.width - insets.left - insets.right,
     MAX_CONTENT_WIDTH,
@@ -38,11 +39,12 @@ export default function PageGallery({ pages }: PageGalleryProps): ReactElement {
         page={firstPage}
         imageKey={firstPage.imageKey}
         maxSize={coverMaxSize}
+        isDuplicate={hasThumbnails}
       />
-      {otherPages.length > 0 && (
+      {hasThumbnails && (
         <FlatList
           horizontal
-          data={otherPages}
+          data={pages}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.thumbnails}
           renderItem={({ item: page }) => (

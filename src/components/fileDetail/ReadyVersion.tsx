@@ -12,6 +12,8 @@ import ListGroup from '../ListGroup';
 import Notice from '../Notice';
 import QueryFallback from '../QueryFallback';
 import DisplayNameRow from '../settings/DisplayNameRow';
+import PrintCheckCard from '../signOff/PrintCheckCard';
+import ViewersCard from '../signOff/ViewersCard';
 import PageGallery from './PageGallery';
 import VersionActions from './VersionActions';
 
@@ -56,6 +58,8 @@ export default function ReadyVersion({
       )}
       <DecisionCard file={file} version={version} />
       <VersionActions file={file} version={version} />
+      <ViewersCard version={version} />
+      {pages.length > 0 && <PrintCheckCard version={version} pages={pages} />}
     </>
   );
 }
