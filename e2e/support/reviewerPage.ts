@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { Point } from '../../core/geometry/types';
+import type { Point, Size } from '../../core/geometry/types';
 import viewerStrings from '../../core/locales/en/viewer.json';
 import type { MarkKind } from '../../core/records/feedback';
 
@@ -60,13 +60,13 @@ export async function performTouchGesture(page: Page, frames: Point[][]) {
   await session.detach();
 }
 
-/** `pagePoints` are normalized to the displayed page. */
-export async function dragOnPage(
+/** `pagePoints` are normalized to `box`. */
+export async function performDrag(
   page: Page,
+  box: Point & Size,
   pagePoints: Point[],
   pointerType: PointerType,
 ) {
-  const box = await getPageBox(page);
   const points = pagePoints.map(({ x, y }) => ({
     x: box.x + x * box.width,
     y: box.y + y * box.height,
@@ -96,7 +96,7 @@ export async function drawMark(
   if ((await toolButton.getAttribute('aria-pressed')) !== 'true') {
     await toolButton.click();
   }
-  await dragOnPage(page, pagePoints, pointerType);
+  await performDrag(page, await getPageBox(page), pagePoints, pointerType);
   await expect(getCommentField(page)).toBeFocused();
 }
 

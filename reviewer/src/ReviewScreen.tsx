@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { ReviewVersion } from '../../core/records/review';
 import { DecisionBar } from './decisions/DecisionBar';
 import { Banners } from './header/Banners';
+import { ComparisonLinks } from './header/ComparisonLinks';
 import { Header } from './header/Header';
 import { NamePrompt } from './identity/NamePrompt';
 import { useRecordVersionView } from './review/openedPages';
@@ -29,6 +30,7 @@ export function ReviewScreen({
   return (
     <main className="review" data-panel={panel} data-has-name={hasName}>
       <Header version={version} />
+      <ComparisonLinks versionId={version.id} />
       <Banners />
       <DecisionBar version={version} permissions={permissions} />
       {hasName ? (

@@ -11,7 +11,7 @@ import {
 import { useViewStore } from '../review/viewStore';
 import { openThread } from '../threads/panelFocus';
 import { useViewport } from '../zoom/viewportContext';
-import { MarkStroke } from './MarkStroke';
+import { PageStrokes } from './PageStrokes';
 import { getPinStyle } from './pinStyle';
 
 interface MarkLayerProps {
@@ -39,13 +39,7 @@ export const MarkLayer = memo(function MarkLayer({
   const selectedThread = findThread(pageThreads, selectedThreadId);
   return (
     <>
-      <svg className="mark-strokes" aria-hidden>
-        {pageThreads.map(({ id, mark, isResolved }) => (
-          <g key={id} data-resolved={isResolved}>
-            <MarkStroke mark={mark} page={page} />
-          </g>
-        ))}
-      </svg>
+      <PageStrokes page={page} threads={pageThreads} />
       {pageThreads.map(thread => (
         <button
           key={thread.id}

@@ -89,3 +89,9 @@
     display: block;
   }
 }
+
+.merged-strokes {
+  shape-rendering: crispedges;
+  stroke-linecap: butt;
+  stroke-linejoin: bevel;
+}

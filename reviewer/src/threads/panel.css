@@ -60,6 +60,7 @@
   min-height: 0;
   padding: var(--space-xs) var(--space-md) var(--space-md);
   overflow-y: auto;
+  contain: content;
   overscroll-behavior: contain;
 }
 

@@ -3,16 +3,12 @@
   padding: 0 var(--space-md) var(--space-md);
   border: 1px solid var(--color-border);
   border-radius: var(--radius-card);
-  contain-intrinsic-size: auto 100px;
-  content-visibility: auto;
+
   scroll-margin: var(--space-md);
   &[aria-current='true'] {
     border-color: var(--color-accent);
-    content-visibility: visible;
   }
-  &:last-child {
-    content-visibility: visible;
-  }
+
   & > .composer,
   & > .comment + .comment {
     margin-top: var(--space-md);

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import {
   clampCamera,
@@ -17,12 +18,15 @@ import type { Point, Rect, Size } from '../../../core/geometry/types';
 import type { CameraStore } from './cameraStore';
 
 export const ZOOM_STEP = 1.6;
+const SETTLE_DELAY_MS = 150;
 const PAN_TO_POINT_MARGIN = 48;
 
 export interface ViewportState {
   /** The page's rectangle, in pixels from the viewport's origin. */
   frame: Rect;
   size: Size;
+  /** True from a camera change until SETTLE_DELAY_MS pass without another. */
+  isMoving: boolean;
 }
 
 type CameraTransform = (camera: Camera, layout: PageLayout) => Camera;
@@ -37,23 +41,31 @@ export class Viewport {
     private readonly page: PageLayout['page'],
     private readonly cameraStore: CameraStore,
   ) {
-    this.state = createStore(() => this.measureState());
+    this.state = createStore(() => this.measureState(false));
   }
 
   /** Returns a function that disconnects. */
   connect(): () => void {
     let animationFrameId = 0;
-    const publishState = (): void => {
+    const publishSettled = debounce(
+      () => this.state.setState({ isMoving: false }),
+      SETTLE_DELAY_MS,
+    );
+    const publishMotion = (): void => {
       animationFrameId = 0;
-      this.state.setState(this.measureState());
+      this.state.setState(this.measureState(true));
+      publishSettled();
     };
     const unsubscribe = this.cameraStore.subscribe(() => {
-      animationFrameId ||= requestAnimationFrame(publishState);
+      animationFrameId ||= requestAnimationFrame(publishMotion);
     });
-    const resizeObserver = new ResizeObserver(publishState);
+    const resizeObserver = new ResizeObserver(() =>
+      this.state.setState(this.measureState(false)),
+    );
     resizeObserver.observe(this.element);
     return () => {
       unsubscribe();
+      publishSettled.cancel();
       resizeObserver.disconnect();
       cancelAnimationFrame(animationFrameId);
     };
@@ -124,9 +136,13 @@ export class Viewport {
     return transform(clampCamera(this.cameraStore.getCamera(), layout), layout);
   }
 
-  private measureState(): ViewportState {
+  private measureState(isMoving: boolean): ViewportState {
     const layout = this.measureLayout();
     const camera = clampCamera(this.cameraStore.getCamera(), layout);
-    return { frame: getPageFrame(camera, layout), size: layout.viewport };
+    return {
+      frame: getPageFrame(camera, layout),
+      size: layout.viewport,
+      isMoving,
+    };
   }
 }

@@ -5,9 +5,9 @@ import {
   getVisibleTiles,
 } from '../../../core/geometry/visibleTiles';
 import type { ReviewPage } from '../../../core/records/review';
+import type { ViewportState } from './Viewport';
 import { useViewport } from './viewportContext';
 
-const DEBOUNCE_MS = 120;
 const MAX_RETAINED_TILES = 12;
 
 /** Keeps some earlier tiles underneath, so the page stays sharp while new ones load. */
@@ -29,20 +29,19 @@ export function useVisibleTiles(page: ReviewPage): TileAddress[] {
   const [tiles, setTiles] = useState<TileAddress[]>([]);
 
   useEffect(() => {
-    const updateTiles = (): void => {
-      const { frame, size } = viewport.state.getState();
-      const visibleTiles = getVisibleTiles(page, frame, size, devicePixelRatio);
-      setTiles(previousTiles => mergeTiles(previousTiles, visibleTiles));
+    const updateTiles = ({ frame, size, isMoving }: ViewportState): void => {
+      if (!isMoving) {
+        const visibleTiles = getVisibleTiles(
+          page,
+          frame,
+          size,
+          devicePixelRatio,
+        );
+        setTiles(previousTiles => mergeTiles(previousTiles, visibleTiles));
+      }
     };
-    let timeoutId = setTimeout(updateTiles, DEBOUNCE_MS);
-    const unsubscribe = viewport.state.subscribe(() => {
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(updateTiles, DEBOUNCE_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timeoutId);
-    };
+    updateTiles(viewport.state.getState());
+    return viewport.state.subscribe(updateTiles);
   }, [viewport, page]);
 
   return tiles;
