@@ -21,7 +21,7 @@ export function createImageCache(
   directory: ImageDirectory,
   mediaStore: Pick<MediaStore, 'getPageUrl'>,
 ): ImageCache {
-  const activeDownloads = new Set<Promise<CachedFile>>();
+  const requestsByKey = new Map<string, Promise<string>>();
   let headroomBytes = 0;
 
   async function evictOldestFiles(): Promise<void> {
@@ -36,9 +36,7 @@ export function createImageCache(
   }
 
   async function downloadImage(name: string, url: string): Promise<string> {
-    const download = directory.downloadFile(name, url);
-    activeDownloads.add(download);
-    const file = await download.finally(() => activeDownloads.delete(download));
+    const file = await directory.downloadFile(name, url);
     headroomBytes -= file.sizeBytes;
     if (headroomBytes < 0) {
       headroomBytes = EVICTION_HEADROOM_BYTES;
@@ -47,33 +45,46 @@ export function createImageCache(
     return file.uri;
   }
 
+  async function findOrDownloadImage(
+    imageKey: string,
+    signedUrl?: string,
+  ): Promise<string> {
+    const name = imageKey.replaceAll('/', '_');
+    const cachedFile = await directory.findFile(name);
+    if (cachedFile) {
+      return cachedFile.uri;
+    }
+    if (!onlineManager.isOnline()) {
+      throw new AppError('offline', `Image ${imageKey} is not cached`);
+    }
+    const url = signedUrl ?? (await mediaStore.getPageUrl(imageKey));
+    try {
+      return await downloadImage(name, url);
+    } catch (error) {
+      // With a full disk, the image can still be displayed from the network.
+      logError(error);
+      return url;
+    }
+  }
+
   async function deleteFiles(
     predicate: (file: CachedFile) => boolean,
   ): Promise<void> {
     // A download that finished afterwards would leave its file behind.
-    await Promise.allSettled([...activeDownloads]);
+    await Promise.allSettled([...requestsByKey.values()]);
     const files = (await directory.listFiles()).filter(predicate);
     await Promise.all(files.map(file => directory.deleteFile(file.name)));
   }
 
   return {
-    async resolveUri(imageKey, signedUrl) {
-      const name = imageKey.replaceAll('/', '_');
-      const cachedFile = await directory.findFile(name);
-      if (cachedFile) {
-        return cachedFile.uri;
-      }
-      if (!onlineManager.isOnline()) {
-        throw new AppError('offline', `Image ${imageKey} is not cached`);
-      }
-      const url = signedUrl ?? (await mediaStore.getPageUrl(imageKey));
-      try {
-        return await downloadImage(name, url);
-      } catch (error) {
-        // With a full disk, the image can still be displayed from the network.
-        logError(error);
-        return url;
-      }
+    resolveUri(imageKey, signedUrl) {
+      const request =
+        requestsByKey.get(imageKey) ??
+        findOrDownloadImage(imageKey, signedUrl).finally(() =>
+          requestsByKey.delete(imageKey),
+        );
+      requestsByKey.set(imageKey, request);
+      return request;
     },
     deleteImagesOfFile: fileId =>
       deleteFiles(file => file.name.includes(`_${fileId}_`)),

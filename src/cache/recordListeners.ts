@@ -3,12 +3,16 @@ import {
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { AppError } from '../../core/errors';
+import { SECOND_MS } from '../../core/limits';
 import type {
   OwnerCollectionName,
   OwnerCollections,
 } from '../../core/records/collections';
 import type { Backend, RecordQuery } from '../services/backend';
 import type { Unsubscribe } from '../services/device';
+
+export const FIRST_RESULT_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** Keeps one backend listener per observed query and writes its results to the query cache. */
 export interface RecordListeners {
@@ -60,27 +64,41 @@ export function createRecordListeners(
       signal.addEventListener('abort', () => stopListener(queryHash));
 
       return new Promise((resolve, reject) => {
-        let hasResolved = false;
+        let isSettled = false;
         const unsubscribe = backend.watchRecords(
           { ...query, limit },
           records => {
-            if (hasResolved) {
+            if (isSettled) {
               queryClient.setQueryData(queryKey, records);
             } else {
-              hasResolved = true;
+              isSettled = true;
               resolve(records);
             }
           },
           error => {
             stopListener(queryHash);
-            if (hasResolved) {
+            if (isSettled) {
               void queryClient.invalidateQueries({ queryKey, exact: true });
             } else {
               reject(error);
             }
           },
         );
-        unsubscribeByHash.set(queryHash, unsubscribe);
+        // Firestore retries silently forever. The listener outlives the timeout,
+        // so a late result still replaces the error.
+        const timeoutId = setTimeout(() => {
+          isSettled = true;
+          reject(
+            new AppError(
+              'unavailable',
+              `No ${query.collection} result within ${FIRST_RESULT_TIMEOUT_MS} ms`,
+            ),
+          );
+        }, FIRST_RESULT_TIMEOUT_MS);
+        unsubscribeByHash.set(queryHash, () => {
+          clearTimeout(timeoutId);
+          unsubscribe();
+        });
       });
     },
 

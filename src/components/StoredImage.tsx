@@ -27,6 +27,12 @@ interface StoredImageProps extends Pick<
   style?: StyleProp<ViewStyle>;
 }
 
+interface LoadFailure {
+  imageKey: string | null;
+  /** Identifies the query result that could not be displayed. */
+  dataUpdatedAt: number;
+}
+
 export default function StoredImage({
   imageKey,
   signedUrl,
@@ -40,17 +46,22 @@ export default function StoredImage({
     data: uri,
     isError,
     isPaused,
+    dataUpdatedAt,
     refetch,
   } = useStoredImage(imageKey, signedUrl);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [failure, setFailure] = useState<LoadFailure | null>(null);
+  const hasFailedBefore = failure?.imageKey === imageKey;
   const isUnavailable =
-    uri === undefined ? isError || isPaused : uri === failedUri;
+    uri === undefined
+      ? isError || isPaused
+      : hasFailedBefore && failure.dataUpdatedAt === dataUpdatedAt;
 
+  // The system may have purged the file, so the first failure downloads it again.
   function handleLoadError(): void {
-    if (failedUri === null) {
+    setFailure({ imageKey, dataUpdatedAt });
+    if (!hasFailedBefore) {
       void refetch();
     }
-    setFailedUri(uri ?? null);
   }
 
   if (isUnavailable) {

@@ -31,6 +31,7 @@ function useListenerOptions<Name extends OwnerCollectionName>(
       : skipToken,
     staleTime: ({ queryKey }) =>
       recordListeners.isListening(queryKey) ? Infinity : 0,
+    retry: false,
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
   };
