@@ -89,3 +89,7 @@ export async function pressButton(name: string | RegExp) {
   );
   await act(async () => fireEvent.press(buttons.at(-1)!));
 }
+
+export function waitForTextToDisappear(text: string | RegExp) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
