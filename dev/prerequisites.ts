@@ -1,5 +1,6 @@
 import { delimiter } from 'node:path';
 import which from 'which';
+import { SOFFICE_COMMAND } from './office/runSoffice';
 
 /** The launcher prints its message as one line, without a stack trace. */
 export class SetupError extends Error {}
@@ -24,10 +25,7 @@ export function requireChromium(): string {
 }
 
 export function hasLibreOffice(): boolean {
-  return (
-    which.sync(process.env.SOFFICE_PATH ?? 'soffice', { nothrow: true }) !==
-    null
-  );
+  return which.sync(SOFFICE_COMMAND, { nothrow: true }) !== null;
 }
 
 /** Prefers a system CLI, which may already hold the Firestore emulator; the pinned one downloads it. */

@@ -26,6 +26,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor on a switch that is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
     <script src="/dev/endpoints.js" vite-ignore></script>
   </head>
