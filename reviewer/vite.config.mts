@@ -17,6 +17,8 @@ export default defineConfig({
     manifest: 'manifest.json',
     cssCodeSplit: false,
     modulePreload: false,
-    rolldownOptions: { input: resolvePath('src/main.tsx') },
+    rolldownOptions: {
+      input: ['src/main.tsx', '../assets/play-store-icon.png'].map(resolvePath),
+    },
   },
 });

@@ -35,6 +35,8 @@ export function sendDocument(
 <meta property="og:site_name" content="Inkpass">
 <meta property="og:title" content="${escapeHtml(title)}">
 <meta property="og:description" content="${escapeHtml(description)}">
+<meta property="og:image" content="${site.previewImageUrl}">
+<meta name="twitter:card" content="summary">
 <title>${escapeHtml(title)} · Inkpass</title>
 <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}">
 <style>${site.stylesheet}</style>

@@ -9,6 +9,8 @@ export interface Site {
   scriptPath: string;
   /** Chunks that the entry script imports statically. */
   preloadPaths: string[];
+  /** The app icon. Without a declared image, a link preview takes the first one on the page. */
+  previewImageUrl: string;
   /** Inlined in every page, so that the first paint waits for no request. */
   stylesheet: string;
 }
@@ -33,6 +35,7 @@ export function loadSite(reviewBaseUrl: string, assetDirectory: string): Site {
     basePath,
     scriptPath: `${basePath}/${file}`,
     preloadPaths: imports.map(name => `${basePath}/${manifest[name].file}`),
+    previewImageUrl: `${origin}${basePath}/${manifest['../assets/play-store-icon.png'].file}`,
     stylesheet: formatThemeVariables() + readAsset(manifest['style.css'].file),
   };
 }

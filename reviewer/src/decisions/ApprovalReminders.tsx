@@ -1,6 +1,7 @@
 import { Info } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasDraftContent } from '../../../core/drafts/draft';
 import type { ReviewVersion } from '../../../core/records/review';
 import { filterThreads } from '../../../core/threads/threads';
 import { useDraftStore } from '../drafts/draftStore';
@@ -22,8 +23,7 @@ export function ApprovalReminders({
   ).length;
   const hasUnsentComment = useDraftStore(
     ({ draft, outbox }) =>
-      draft.text.trim() !== '' ||
-      outbox.some(entry => entry.status === 'failed'),
+      hasDraftContent(draft) || outbox.some(entry => entry.status === 'failed'),
   );
 
   const reminders = [

@@ -21,7 +21,7 @@
   flex: none;
   min-width: var(--size-pin);
   height: var(--size-pin);
-  padding: 0 5px;
+  padding: 0 2px;
   border-radius: 13px 13px 13px 0;
   color: var(--color-background);
   font-size: 13px;
@@ -90,8 +90,11 @@
   }
 }
 
-.merged-strokes {
-  shape-rendering: crispedges;
-  stroke-linecap: butt;
-  stroke-linejoin: bevel;
+.mark-layer {
+  position: absolute;
+  inset: 0;
+  &[data-suspended='true'] {
+    content-visibility: hidden;
+    opacity: 0;
+  }
 }

@@ -1,3 +1,4 @@
+import { getDraftMark, hasDraftContent } from '../../../core/drafts/draft';
 import {
   dispatchDraft,
   recoverSupersededComments,
@@ -5,7 +6,6 @@ import {
 } from '../drafts/draftStore';
 import { useReviewStore } from './reviewStore';
 import { openPage, openVersion, updateView, useViewStore } from './viewStore';
-import { getDraftMark } from '../../../core/drafts/draft';
 
 /** Moves the draft to `versionId` and shows whatever is still unsent. */
 function resumeDraft(versionId: string): void {
@@ -19,7 +19,7 @@ function resumeDraft(versionId: string): void {
   const [replyThreadId = null] = Object.keys(draft.replyTextsByThreadId);
   if (mark || draft.text) {
     updateView({ panel: 'composer' });
-  } else if (replyThreadId || outbox.length > 0) {
+  } else if (hasDraftContent(draft) || outbox.length > 0) {
     updateView({ panel: 'threads', selectedThreadId: replyThreadId });
   }
 }

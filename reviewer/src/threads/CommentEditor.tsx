@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewComment } from '../../../core/records/review';
 import { callOperation } from '../api/callOperation';
@@ -11,6 +11,8 @@ import { applyChanges } from '../review/reviewStore';
 
 interface CommentEditorProps {
   comment: ReviewComment;
+  text: string;
+  onChangeText: (text: string) => void;
   onClose: () => void;
 }
 
@@ -27,10 +29,11 @@ async function editComment(
 
 export function CommentEditor({
   comment,
+  text,
+  onChangeText,
   onClose,
 }: CommentEditorProps): ReactNode {
   const { t } = useTranslation(['common', 'viewer']);
-  const [text, setText] = useState(comment.body);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => editComment(comment, text),
     onSuccess: onClose,
@@ -49,7 +52,7 @@ export function CommentEditor({
         aria-label={t('viewer:comment.editLabel')}
         rows={3}
         value={text}
-        onChange={event => setText(event.target.value)}
+        onChange={event => onChangeText(event.target.value)}
         autoFocus
       />
       <RequestError error={error} />

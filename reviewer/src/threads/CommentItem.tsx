@@ -5,6 +5,7 @@ import { formatAuthorName } from '../../../core/threads/descriptions';
 import type { ThreadComment } from '../../../core/threads/threads';
 import { IconButton } from '../components/Button';
 import { Timestamp } from '../components/Timestamp';
+import { dispatchDraft, useDraftStore } from '../drafts/draftStore';
 import { CommentEditor } from './CommentEditor';
 import { DeleteCommentDialog } from './DeleteCommentDialog';
 import { openThread } from './panelFocus';
@@ -20,10 +21,17 @@ export function CommentItem({
   hasActions,
 }: CommentItemProps): ReactNode {
   const { t } = useTranslation('viewer');
-  const [mode, setMode] = useState<'view' | 'edit' | 'delete'>('view');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const editText = useDraftStore(({ draft: { edit } }) =>
+    edit?.commentId === comment.id ? edit.text : null,
+  );
+
+  function setEditText(text: string): void {
+    dispatchDraft({ type: 'set-edit', edit: { commentId: comment.id, text } });
+  }
 
   function closeEditor(): void {
-    setMode('view');
+    dispatchDraft({ type: 'set-edit', edit: null });
     openThread(comment.threadId);
   }
 
@@ -43,33 +51,38 @@ export function CommentItem({
             {comment.editedAt !== null && ` · ${t('comment.edited')}`}
           </span>
         </div>
-        {hasActions && mode !== 'edit' && (
+        {hasActions && editText === null && (
           <>
             <IconButton
               icon={Pencil}
               label={t('comment.edit')}
-              onClick={() => setMode('edit')}
+              onClick={() => setEditText(comment.body)}
             />
             <IconButton
               icon={Trash2}
               label={t('actions.delete', { ns: 'common' })}
-              onClick={() => setMode('delete')}
+              onClick={() => setIsDeleting(true)}
             />
           </>
         )}
       </div>
-      {mode === 'edit' ? (
-        <CommentEditor comment={comment} onClose={closeEditor} />
+      {editText !== null ? (
+        <CommentEditor
+          comment={comment}
+          text={editText}
+          onChangeText={setEditText}
+          onClose={closeEditor}
+        />
       ) : (
         <p className="user-text" dir="auto">
           {comment.body}
         </p>
       )}
       {hasFailed && <SendFailure entry={outboxEntry} />}
-      {mode === 'delete' && (
+      {isDeleting && (
         <DeleteCommentDialog
           commentId={comment.id}
-          onClose={() => setMode('view')}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </div>
