@@ -33,6 +33,8 @@ export type DraftAction =
   /** Recovers the text of a comment that cannot be retried. */
   | { type: 'append-text'; text: string }
   | { type: 'set-reply-text'; threadId: string; text: string }
+  /** Recovers the reply that was being typed when its thread was deleted. */
+  | { type: 'detach-reply'; threadId: string }
   | { type: 'set-edit'; edit: Draft['edit'] }
   | { type: 'clear' };
 
@@ -122,6 +124,11 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
       return { ...draft, text: joinParagraphs([draft.text, action.text]) };
     case 'set-reply-text':
       return setReplyText(draft, action.threadId, action.text);
+    case 'detach-reply': {
+      const replyText = draft.replyTextsByThreadId[action.threadId];
+      const text = joinParagraphs([draft.text, replyText]);
+      return { ...setReplyText(draft, action.threadId, ''), text };
+    }
     case 'set-edit':
       return { ...draft, edit: action.edit };
     case 'clear':

@@ -99,7 +99,7 @@ export function getRectCamera(rect: Rect, layout: PageLayout): Camera {
   );
 }
 
-/** Keeps the zoom, and centers the normalized `rect` unless it is already in view. */
+/** Centers the normalized `rect` unless it is in view, and zooms out only if it does not fit. */
 export function getRevealCamera(
   rect: Rect,
   layout: PageLayout,
@@ -112,7 +112,9 @@ export function getRevealCamera(
   if (x >= 0 && y >= 0 && x + w <= width && y + h <= height) {
     return camera;
   }
-  return clampCamera({ zoom: camera.zoom, ...getRectCenter(rect) }, layout);
+  return w > width || h > height
+    ? getRectCamera(rect, layout)
+    : clampCamera({ zoom: camera.zoom, ...getRectCenter(rect) }, layout);
 }
 
 /** Interpolates the frame linearly, so a zoom's focal point stays fixed throughout. */

@@ -23,6 +23,21 @@ export function isZoomedIn(camera: Camera): boolean {
   return camera.zoom > ZOOMED_THRESHOLD;
 }
 
+/** A zoomed page keeps its size on screen, and a fitted page stays fitted. */
+export function resizeCamera(
+  camera: Camera,
+  previousLayout: PageLayout,
+  layout: PageLayout,
+): Camera {
+  'worklet';
+  if (!isZoomedIn(camera)) {
+    return FIT_CAMERA;
+  }
+  const factor =
+    getPageFrame(camera, previousLayout).w / getPageFrame(camera, layout).w;
+  return clampCamera({ ...camera, zoom: camera.zoom * factor }, layout);
+}
+
 export function panCamera(
   camera: Camera,
   layout: PageLayout,

@@ -13,6 +13,7 @@ import {
   getWheelZoomFactor,
   panCamera,
   pinchCamera,
+  resizeCamera,
   zoomCamera,
 } from '../../../core/geometry/cameraGestures';
 import {
@@ -199,6 +200,26 @@ describe('panCamera', () => {
       fc.property(layoutArbitrary, screenPoint, (layout, delta) => {
         expectSamePoint(panCamera(FIT_CAMERA, layout, delta), FIT_CAMERA);
       }),
+    );
+  });
+});
+
+describe('resizeCamera', () => {
+  const shortLayout = {
+    ...PHONE_LAYOUT,
+    viewport: { width: 390, height: 250 },
+  };
+
+  it("keeps a zoomed page's size on screen", () => {
+    const camera = resizeCamera(ZOOMED_CAMERA, PHONE_LAYOUT, shortLayout);
+    expect(getPageFrame(camera, shortLayout).w).toBeCloseTo(
+      getPageFrame(ZOOMED_CAMERA, PHONE_LAYOUT).w,
+    );
+  });
+
+  it('keeps a fitted page fitted', () => {
+    expect(resizeCamera(FIT_CAMERA, PHONE_LAYOUT, shortLayout)).toEqual(
+      FIT_CAMERA,
     );
   });
 });

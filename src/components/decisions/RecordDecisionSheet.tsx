@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { matchLocale } from '../../../core/i18n/locales';
 import { createTextSchema } from '../../../core/operations/fields';
 import type { Version } from '../../../core/records/proofs';
 import { normalizeText } from '../../../core/textFields';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
 import { useOperation } from '../../hooks/useOperation';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
@@ -47,7 +47,8 @@ export default function RecordDecisionSheet({
   version,
   onClose,
 }: DecisionSheetProps): ReactElement {
-  const { t, i18n } = useTranslation(['viewer', 'common']);
+  const { t } = useTranslation(['viewer', 'common']);
+  const locale = useLocale();
   const isOnline = useIsOnline();
   const { control, handleSubmit, reset, setValue, clearErrors } = useForm<
     z.input<typeof formSchema>
@@ -73,7 +74,7 @@ export default function RecordDecisionSheet({
     const fields = {
       ...values,
       versionId: version.id,
-      locale: matchLocale(i18n.languages),
+      locale,
     };
     mutation.mutate(assignClientId(fields, mutation.variables), {
       onSuccess: finishRecording,

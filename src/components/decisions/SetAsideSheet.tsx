@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { matchLocale } from '../../../core/i18n/locales';
 import { ownerDecisionSchemas } from '../../../core/operations/decisions';
 import type { Decision } from '../../../core/records/feedback';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
 import { useOperation } from '../../hooks/useOperation';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
@@ -29,7 +29,8 @@ export default function SetAsideSheet({
   rejection,
   onClose,
 }: SetAsideSheetProps): ReactElement {
-  const { t, i18n } = useTranslation('viewer');
+  const { t } = useTranslation('viewer');
+  const locale = useLocale();
   const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -45,7 +46,7 @@ export default function SetAsideSheet({
       note,
       decisionId: rejection.id,
       versionId: version.id,
-      locale: matchLocale(i18n.languages),
+      locale,
     };
     mutation.mutate(assignClientId(fields, mutation.variables));
   });

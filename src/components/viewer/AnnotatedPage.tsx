@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { MarkShape } from '../../../core/records/feedback';
 import type { Page } from '../../../core/records/proofs';
 import {
@@ -50,7 +50,10 @@ export default function AnnotatedPage({
   }
 
   return (
-    <View style={commonStyles.fill}>
+    <View
+      onTouchEnd={tool ? undefined : () => Keyboard.dismiss()}
+      style={commonStyles.fill}
+    >
       <ZoomablePage
         page={page}
         focus={focus}

@@ -105,7 +105,7 @@ export default function PageStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginVertical: 6 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../../core/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 import { commonStyles } from '../commonStyles';
 import TextButton from './TextButton';
@@ -18,16 +19,19 @@ export default function SupersededNotice({
   const { file, version } = useViewedVersion();
   const { latestVersionId, latestVersionNo } = file;
   const [initialVersionNo] = useState(latestVersionNo);
+  const arrivalMessage =
+    latestVersionNo > initialVersionNo
+      ? t('versions.arrived', { number: latestVersionNo })
+      : null;
+  useAnnouncement(arrivalMessage);
 
   if (latestVersionId === null || version.number >= latestVersionNo) {
     return null;
   }
   return (
-    <View aria-live="polite" style={[commonStyles.row, styles.notice]}>
+    <View style={[commonStyles.row, styles.notice]}>
       <AppText variant="label" color="textOnRaised" style={commonStyles.fill}>
-        {latestVersionNo > initialVersionNo
-          ? t('versions.arrived', { number: latestVersionNo })
-          : t('versions.readOnly')}
+        {arrivalMessage ?? t('versions.readOnly')}
       </AppText>
       <TextButton
         label={t('versions.viewLatest')}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   useDerivedValue,
   useSharedValue,
@@ -11,19 +11,30 @@ import {
   getPageFrame,
   getRectCamera,
   getRevealCamera,
+  type Camera,
   type PageLayout,
 } from '../../../core/geometry/camera';
+import { resizeCamera } from '../../../core/geometry/cameraGestures';
 import type { Rect } from '../../../core/geometry/types';
-import { ZOOM_DURATION_MS, type Zoom } from './useZoom';
-
-const RESIZE_DURATION_MS = 200;
+import { ZOOM_DURATION_MS, ZOOM_EASING, type Zoom } from './useZoom';
 
 /** Applied whenever its identity or the viewport changes. */
 export interface PageFocus {
   /** Normalized to 0–1. */
   rect: Rect;
-  /** `reveal` keeps the zoom, and pans only if `rect` is out of view. */
+  /** `reveal` moves the page only if `rect` is out of view. */
   mode: 'zoom' | 'reveal';
+}
+
+function getFocusCamera(
+  { rect, mode }: PageFocus,
+  layout: PageLayout,
+  camera: Camera,
+): Camera {
+  'worklet';
+  return mode === 'zoom'
+    ? getRectCamera(rect, layout)
+    : getRevealCamera(rect, layout, camera);
 }
 
 /** The page's rectangle on screen, kept on `focus` while a sheet or the keyboard opens. */
@@ -32,27 +43,30 @@ export function usePageFrame(
   layout: PageLayout,
   focus: PageFocus | null,
 ): DerivedValue<Rect> {
-  const { page, viewport } = layout;
-  const animatedViewport = useSharedValue({ ...viewport });
+  const { page } = layout;
+  const animatedViewport = useSharedValue({ ...layout.viewport });
+  const previousLayoutRef = useRef(layout);
 
   useEffect(() => {
-    animatedViewport.set(
-      withTiming({ ...viewport }, { duration: RESIZE_DURATION_MS }),
-    );
-  }, [animatedViewport, viewport]);
-
-  useEffect(() => {
-    if (!focus) {
+    const previousLayout = previousLayoutRef.current;
+    previousLayoutRef.current = layout;
+    if (!focus && layout === previousLayout) {
       return;
     }
     scheduleOnUI(() => {
-      const target =
-        focus.mode === 'zoom'
-          ? getRectCamera(focus.rect, layout)
-          : getRevealCamera(focus.rect, layout, getCamera());
-      animateCamera(target, ZOOM_DURATION_MS);
+      const resized = resizeCamera(getCamera(), previousLayout, layout);
+      animateCamera(
+        focus ? getFocusCamera(focus, layout, resized) : resized,
+        ZOOM_DURATION_MS,
+      );
+      animatedViewport.set(
+        withTiming(
+          { ...layout.viewport },
+          { duration: ZOOM_DURATION_MS, easing: ZOOM_EASING },
+        ),
+      );
     });
-  }, [animateCamera, focus, getCamera, layout]);
+  }, [animateCamera, animatedViewport, focus, getCamera, layout]);
 
   return useDerivedValue(() => {
     const currentLayout = { page, viewport: animatedViewport.get() };

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { clamp } from '../../../core/geometry/coordinates';
 import {
   findThread,
@@ -6,7 +6,7 @@ import {
   type ThreadFilter,
 } from '../../../core/threads/threads';
 import { useViewedVersion } from '../../components/viewer/ViewerContext';
-import { useDraftMark } from './useDraft';
+import { useDraftDispatch, useDraftMark } from './useDraft';
 import type { PageFocus } from './usePageFrame';
 import { useThreads, type VersionThreads } from './useThreads';
 
@@ -40,6 +40,7 @@ export function useViewerState(
 ): ViewerState {
   const { version, permissions } = useViewedVersion();
   const versionThreads = useThreads(version.id);
+  const dispatch = useDraftDispatch();
   const draftMark = useDraftMark();
   const [requestedPageIndex, setRequestedPageIndex] = useState(
     draftMark?.pageIndex ?? (initial.pageIndex || 0),
@@ -63,6 +64,14 @@ export function useViewerState(
   ) {
     setRequestedPageIndex(selectedThread.mark.pageIndex);
   }
+
+  const isSelectionDeleted =
+    !selectedThread && versionThreads.unloadedQueries.length === 0;
+  useEffect(() => {
+    if (selection && isSelectionDeleted) {
+      dispatch({ type: 'detach-reply', threadId: selection.threadId });
+    }
+  }, [dispatch, selection, isSelectionDeleted]);
 
   const showThread = useCallback<ViewerState['showThread']>(
     (threadId, focusMode) => {

@@ -22,6 +22,7 @@ export interface Zoom {
 }
 
 export const ZOOM_DURATION_MS = 280;
+export const ZOOM_EASING = Easing.out(Easing.cubic);
 
 /** Pass the result to several `ZoomablePage` components to zoom them together. */
 export function useZoom(): Zoom {
@@ -48,9 +49,7 @@ export function useZoom(): Zoom {
       'worklet';
       transition.set({ start: getCamera(), end });
       progress.set(0);
-      progress.set(
-        withTiming(1, { duration, easing: Easing.out(Easing.cubic) }),
-      );
+      progress.set(withTiming(1, { duration, easing: ZOOM_EASING }));
     };
     return { camera, getCamera, setCamera, animateCamera };
   }, [camera, progress, transition]);

@@ -54,7 +54,11 @@ export function useZoomGestures({
     minPointers: isDrawing ? 2 : 1,
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
-    onBegin: () => hasPinched.set(false),
+    onBegin: () => {
+      hasPinched.set(false);
+      // Stops any inertia.
+      setCamera(getDisplayedCamera());
+    },
     onUpdate: ({ changeX, changeY, pointerType }) => {
       // Wheel events, which zoom, are also reported here with this type.
       if (pointerType !== PointerType.OTHER) {

@@ -16,6 +16,7 @@ import {
 import { useZoom, type Zoom } from '../../../hooks/viewer/useZoom';
 import { useZoomGestures } from '../../../hooks/viewer/useZoomGestures';
 import { createWheelProps } from './createWheelProps';
+import FitButton from './FitButton';
 import { PageContext } from './PageContext';
 import StrokePreview from './StrokePreview';
 
@@ -87,23 +88,26 @@ export default function PageViewport({
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-        {...createWheelProps(zoom, layout)}
-      >
-        <PageContext value={displayedPage}>
-          {children}
-          {drawing && (
-            <StrokePreview
-              tool={drawing.tool}
-              color={drawing.color}
-              strokePoints={strokePoints}
-            />
-          )}
-        </PageContext>
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          {...createWheelProps(zoom, layout)}
+        >
+          <PageContext value={displayedPage}>
+            {children}
+            {drawing && (
+              <StrokePreview
+                tool={drawing.tool}
+                color={drawing.color}
+                strokePoints={strokePoints}
+              />
+            )}
+          </PageContext>
+        </View>
+      </GestureDetector>
+      {!sharedZoom && <FitButton zoom={zoom} />}
+    </>
   );
 }

@@ -13,7 +13,13 @@ interface ComposerProps
     PropsWithChildren,
     Pick<
       TextFieldProps,
-      'label' | 'placeholder' | 'autoFocus' | 'error' | 'onChangeText' | 'ref'
+      | 'label'
+      | 'placeholder'
+      | 'autoFocus'
+      | 'editable'
+      | 'error'
+      | 'onChangeText'
+      | 'ref'
     > {
   value: string;
   submitIcon: LucideIcon;

@@ -4,7 +4,7 @@ import type { ThreadComment } from '../../../../core/threads/threads';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOperation } from '../../../hooks/useOperation';
 import { useDraftDispatch } from '../../../hooks/viewer/useDraft';
-import ConfirmDialog from '../../ConfirmDialog';
+import OperationDialog from '../../OperationDialog';
 import TextButton from '../TextButton';
 
 interface OwnCommentActionsProps {
@@ -43,17 +43,14 @@ export default function OwnCommentActions({
         disabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <OperationDialog
         isVisible={isConfirming}
         title={t('comment.deleteTitle')}
         message={t('comment.deleteMessage')}
         confirmLabel={t('common:actions.delete')}
-        isDestructive
-        isLoading={deletion.isPending}
-        isConfirmDisabled={!isOnline}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate({ commentId })}
-        onCancel={() => setIsConfirming(false)}
+        mutation={deletion}
+        input={{ commentId }}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -52,7 +52,7 @@ export default function ReplyComposer({
       value={replyText}
       submitIcon={ArrowUp}
       submitLabel={t('composer.send')}
-      isSubmitDisabled={!canReply(thread, permissions)}
+      editable={canReply(thread, permissions)}
       onChangeText={setReplyText}
       onSubmit={sendReply}
     />

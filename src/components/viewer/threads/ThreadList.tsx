@@ -44,6 +44,7 @@ export default function ThreadList({ viewer }: ThreadListProps): ReactElement {
       )}
       windowSize={5}
       indicatorStyle="white"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         hasThreads ? (
