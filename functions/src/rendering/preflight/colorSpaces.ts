@@ -18,6 +18,20 @@ export interface InkSet {
 export const DEVICE_CMYK: InkSet = { family: 'deviceCmyk', inks: PROCESS_INKS };
 export const NO_INKS: InkSet = { family: 'other', inks: [] };
 
+const DEVICE_INK_SETS = new Map([
+  ['DeviceGray', NO_INKS],
+  ['DeviceRGB', NO_INKS],
+  ['DeviceCMYK', DEVICE_CMYK],
+]);
+
+/** Resolves the color space name that a content stream uses. */
+export function findInkSet(name: string, resources: OptionalObject): InkSet {
+  return (
+    DEVICE_INK_SETS.get(name) ??
+    getInkSet(getEntry(resources, 'ColorSpace', name))
+  );
+}
+
 export function getInkSet(colorSpace: OptionalObject): InkSet {
   const [family, parameter] = toElements(colorSpace);
   switch (toName(family)) {

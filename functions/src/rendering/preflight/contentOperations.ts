@@ -11,11 +11,16 @@ export interface Operation {
 
 const NAME = /\/([^\0\t\n\f\r ()<>[\]{}/%]*)/;
 const NUMBER = /[+-]?(?:\d+\.?\d*|\.\d+)/g;
-// Matches an operator or a comment (both captured), or the start of an operand
-// that could contain letters. Numbers and brackets need no token.
-const TOKEN = new RegExp(
-  `([A-Za-z]+\\*?|['"]|%[^\\r\\n]*)|${NAME.source}|<[\\dA-Fa-f\\s]*>|\\(`,
-  'g',
+// Hexadecimal strings and names hold letters that are not operators.
+const LETTERED_OPERAND = new RegExp(`<[\\dA-Fa-f\\s]*>|<|${NAME.source}`, 'y');
+const COMMENT = /%[^\r\n]*/y;
+// A table lookup per character is twice as fast as a regular expression per token.
+const IS_OPERATOR_CODE = Array.from({ length: 256 }, (_, code) =>
+  /[A-Za-z*'"]/.test(String.fromCharCode(code)),
+);
+const IS_TOKEN_START_CODE = IS_OPERATOR_CODE.map(
+  (isOperator, code) =>
+    isOperator || '(</%'.includes(String.fromCharCode(code)),
 );
 // Image data may contain "EI" by chance, but is then unlikely to continue as text.
 const INLINE_IMAGE_END = /EI(?=\s[\s -~]{8}|[\s -~]{0,8}$)/g;
@@ -24,21 +29,28 @@ export function forEachOperation(
   content: string,
   onOperation: (operation: Operation) => void,
 ): void {
-  const tokenPattern = new RegExp(TOKEN);
   let start = 0;
-  for (let match; (match = tokenPattern.exec(content));) {
-    const [token, operator] = match;
-    if (token === '(') {
-      tokenPattern.lastIndex = findStringEnd(content, tokenPattern.lastIndex);
-    } else if (operator) {
-      if (operator === 'ID') {
-        tokenPattern.lastIndex = findInlineImageEnd(
-          content,
-          tokenPattern.lastIndex,
-        );
-      }
-      onOperation({ operator, start, end: tokenPattern.lastIndex });
-      start = tokenPattern.lastIndex;
+  let offset = 0;
+  while (offset < content.length) {
+    if (!IS_TOKEN_START_CODE[content.charCodeAt(offset)]) {
+      offset++;
+    } else if (content[offset] === '(') {
+      offset = findStringEnd(content, offset + 1);
+    } else if (content[offset] === '/' || content[offset] === '<') {
+      offset = findMatchEnd(LETTERED_OPERAND, content, offset);
+    } else {
+      // A comment counts as an operator, which keeps it out of the next operands.
+      const operatorEnd =
+        content[offset] === '%'
+          ? findMatchEnd(COMMENT, content, offset)
+          : findOperatorEnd(content, offset);
+      const operator = content.slice(offset, operatorEnd);
+      offset =
+        operator === 'ID'
+          ? findMatchEnd(INLINE_IMAGE_END, content, operatorEnd)
+          : operatorEnd;
+      onOperation({ operator, start, end: offset });
+      start = offset;
     }
   }
 }
@@ -74,9 +86,18 @@ function findStringEnd(content: string, start: number): number {
   return offset;
 }
 
-function findInlineImageEnd(content: string, start: number): number {
-  INLINE_IMAGE_END.lastIndex = start;
-  return INLINE_IMAGE_END.test(content)
-    ? INLINE_IMAGE_END.lastIndex
-    : content.length;
+function findOperatorEnd(content: string, start: number): number {
+  let offset = start;
+  while (
+    offset < content.length &&
+    IS_OPERATOR_CODE[content.charCodeAt(offset)]
+  ) {
+    offset++;
+  }
+  return offset;
+}
+
+function findMatchEnd(pattern: RegExp, content: string, start: number): number {
+  pattern.lastIndex = start;
+  return pattern.test(content) ? pattern.lastIndex : content.length;
 }

@@ -13,7 +13,7 @@ import {
 } from './contentOperations';
 import {
   applyOperation,
-  INITIAL_STATE,
+  createInitialState,
   type GraphicsState,
 } from './graphicsState';
 import { DEFAULT_CMYK, tagColorOperation } from './outputIntent';
@@ -54,7 +54,7 @@ export class ContentScanner {
     private readonly page: PageScan,
     contents: OptionalObject,
     private readonly resources: OptionalObject,
-    private state: GraphicsState = INITIAL_STATE,
+    private state: GraphicsState = createInitialState(),
   ) {
     this.content = decodeContent(contents);
     this.editor = new ContentEditor(page.context, this.content, resources);
@@ -92,7 +92,7 @@ export class ContentScanner {
         this.pathStart ??= start;
         return null;
       case 'q':
-        this.savedStates.push(state);
+        this.savedStates.push({ ...state });
         return null;
       case 'Q':
         this.state = this.savedStates.pop() ?? state;
@@ -124,9 +124,9 @@ export class ContentScanner {
       this.pathStart = null;
       return paintPath(page, state, operator, pathSource);
     }
-    this.state = applyOperation(state, operator, source, this.resources);
+    applyOperation(state, operator, source, this.resources);
     if ((operator === 'scn' || operator === 'SCN') && source.includes('/')) {
-      return this.scanNestedStream('Pattern', source, INITIAL_STATE);
+      return this.scanNestedStream('Pattern', source, createInitialState());
     }
     return page.outputIntent && tagColorOperation(operator, source);
   }
@@ -176,12 +176,9 @@ export class ContentScanner {
     state: GraphicsState,
   ): PDFRef | null {
     const resources = getEntry(stream, 'Resources') ?? this.resources;
-    const edited = new ContentScanner(
-      this.page,
-      stream,
-      resources,
-      state,
-    ).scanContent();
+    const edited = new ContentScanner(this.page, stream, resources, {
+      ...state,
+    }).scanContent();
     if (!edited) {
       return null;
     }

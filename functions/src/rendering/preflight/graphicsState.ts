@@ -1,4 +1,10 @@
-import { DEVICE_CMYK, getInkSet, NO_INKS, type InkSet } from './colorSpaces';
+import {
+  DEVICE_CMYK,
+  findInkSet,
+  getInkSet,
+  NO_INKS,
+  type InkSet,
+} from './colorSpaces';
 import { parseNameOperand, parseNumberOperands } from './contentOperations';
 import {
   getEntry,
@@ -8,6 +14,9 @@ import {
   toNumber,
   type OptionalObject,
 } from './pdfObjects';
+
+const FILL_COLOR_OPERATORS = ['g', 'rg', 'k', 'cs', 'sc', 'scn'];
+const STROKE_COLOR_OPERATORS = ['G', 'RG', 'K', 'CS', 'SC', 'SCN'];
 
 export interface Paint {
   inkSet: InkSet;
@@ -25,91 +34,67 @@ export interface GraphicsState {
   textRenderMode: number;
 }
 
-const DEFAULT_PAINT: Paint = {
-  inkSet: NO_INKS,
-  tintSource: '',
-  isOverprinting: false,
-};
+export function createInitialState(): GraphicsState {
+  const paint = { inkSet: NO_INKS, tintSource: '', isOverprinting: false };
+  return {
+    fill: paint,
+    stroke: paint,
+    overprintMode: 0,
+    blendMode: 'Normal',
+    textRenderMode: 0,
+  };
+}
 
-export const INITIAL_STATE: GraphicsState = {
-  fill: DEFAULT_PAINT,
-  stroke: DEFAULT_PAINT,
-  overprintMode: 0,
-  blendMode: 'Normal',
-  textRenderMode: 0,
-};
-
-/** The state after the operation whose text is `source`. */
+/** Updates `state` for the operation whose text is `source`. A Paint is replaced, never modified. */
 export function applyOperation(
   state: GraphicsState,
   operator: string,
   source: string,
   resources: OptionalObject,
-): GraphicsState {
-  switch (operator) {
-    case 'gs':
-      return applyParameters(
-        state,
-        getEntry(resources, 'ExtGState', parseNameOperand(source)),
-      );
-    case 'Tr':
-      return { ...state, textRenderMode: parseNumberOperands(source)[0] ?? 0 };
-    case 'g':
-    case 'rg':
-    case 'k':
-    case 'cs':
-    case 'sc':
-    case 'scn':
-      return {
-        ...state,
-        fill: applyColor(state.fill, operator, source, resources),
-      };
-    case 'G':
-    case 'RG':
-    case 'K':
-    case 'CS':
-    case 'SC':
-    case 'SCN':
-      return {
-        ...state,
-        stroke: applyColor(
-          state.stroke,
-          operator.toLowerCase(),
-          source,
-          resources,
-        ),
-      };
-    default:
-      return state;
+): void {
+  if (FILL_COLOR_OPERATORS.includes(operator)) {
+    state.fill = selectColor(state.fill, operator, source, resources);
+  } else if (STROKE_COLOR_OPERATORS.includes(operator)) {
+    state.stroke = selectColor(
+      state.stroke,
+      operator.toLowerCase(),
+      source,
+      resources,
+    );
+  } else if (operator === 'gs') {
+    applyParameters(
+      state,
+      getEntry(resources, 'ExtGState', parseNameOperand(source)),
+    );
+  } else if (operator === 'Tr') {
+    state.textRenderMode = parseNumberOperands(source)[0] ?? 0;
   }
 }
 
-function applyColor(
-  paint: Paint,
+function selectColor(
+  { inkSet, isOverprinting }: Paint,
   operator: string,
   source: string,
   resources: OptionalObject,
 ): Paint {
   switch (operator) {
+    case 'g':
+    case 'rg':
+      return { inkSet: NO_INKS, tintSource: '', isOverprinting };
     case 'k':
-      return { ...paint, inkSet: DEVICE_CMYK, tintSource: source };
+      return { inkSet: DEVICE_CMYK, tintSource: source, isOverprinting };
     case 'cs': {
+      const selected = findInkSet(parseNameOperand(source), resources);
       // Selecting a color space also selects its initial color.
-      const name = parseNameOperand(source);
-      const inkSet =
-        name === 'DeviceCMYK'
-          ? DEVICE_CMYK
-          : getInkSet(getEntry(resources, 'ColorSpace', name));
       return {
-        ...paint,
-        inkSet,
-        tintSource: inkSet === DEVICE_CMYK ? '0 0 0 1' : '1',
+        inkSet: selected,
+        tintSource: selected === DEVICE_CMYK ? '0 0 0 1' : '1',
+        isOverprinting,
       };
     }
-    case 'sc':
-    case 'scn': {
+    default: {
       if (!source.includes('/')) {
-        return { ...paint, tintSource: source };
+        return { inkSet, tintSource: source, isOverprinting };
       }
       const shading = getEntry(
         resources,
@@ -117,36 +102,34 @@ function applyColor(
         parseNameOperand(source),
         'Shading',
       );
-      const inkSet = shading
-        ? getInkSet(getEntry(shading, 'ColorSpace'))
-        : paint.inkSet;
-      return { ...paint, inkSet, tintSource: '' };
+      return {
+        inkSet: shading ? getInkSet(getEntry(shading, 'ColorSpace')) : inkSet,
+        tintSource: '',
+        isOverprinting,
+      };
     }
-    default:
-      return { ...paint, inkSet: NO_INKS, tintSource: '' };
   }
 }
 
 function applyParameters(
   state: GraphicsState,
   parameters: OptionalObject,
-): GraphicsState {
+): void {
   const strokeOverprint = toBoolean(getEntry(parameters, 'OP'));
   // OP also sets the fill's flag unless op accompanies it.
   const fillOverprint =
     toBoolean(getEntry(parameters, 'op')) ?? strokeOverprint;
-  return {
-    ...state,
-    fill: {
-      ...state.fill,
-      isOverprinting: fillOverprint ?? state.fill.isOverprinting,
-    },
-    stroke: {
-      ...state.stroke,
-      isOverprinting: strokeOverprint ?? state.stroke.isOverprinting,
-    },
-    overprintMode: toNumber(getEntry(parameters, 'OPM')) ?? state.overprintMode,
-    blendMode:
-      toName(toElements(getEntry(parameters, 'BM'))[0]) ?? state.blendMode,
-  };
+  const [blendMode] = toElements(getEntry(parameters, 'BM'));
+  state.fill = setOverprint(state.fill, fillOverprint);
+  state.stroke = setOverprint(state.stroke, strokeOverprint);
+  state.overprintMode =
+    toNumber(getEntry(parameters, 'OPM')) ?? state.overprintMode;
+  state.blendMode = toName(blendMode) ?? state.blendMode;
+}
+
+function setOverprint(
+  paint: Paint,
+  isOverprinting: boolean = paint.isOverprinting,
+): Paint {
+  return { ...paint, isOverprinting };
 }

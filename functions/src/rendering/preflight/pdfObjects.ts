@@ -84,6 +84,7 @@ function decodeStream(stream: PDFRawStream): Buffer {
   }
   // Some writers omit the final block or the checksum, and viewers accept that.
   return inflateRawSync(stream.contents.subarray(ZLIB_HEADER_BYTES), {
+    chunkSize: Math.max(constants.Z_DEFAULT_CHUNK, stream.contents.length),
     finishFlush: constants.Z_SYNC_FLUSH,
     maxOutputLength: MAX_CONTENT_STREAM_BYTES,
   });
