@@ -16,8 +16,8 @@ export interface PageResize {
   unit: LengthUnit;
   sizeA: Size;
   sizeB: Size;
-  /** Size of the artwork in B relative to A; 1 when only the margins changed. */
-  artworkScale: number;
+  /** Size of the artwork in B relative to A; 1 when only the margins changed, null for unrelated pages. */
+  artworkScale: number | null;
 }
 
 /** The bounding box of one change. */

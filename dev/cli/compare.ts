@@ -1,10 +1,10 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Rect } from '../../core/geometry/types';
 import type { PageStatus } from '../../core/records/comparisons';
 import type { ComparedPage } from '../../functions/src/comparisons/engine/comparePages';
-import { compareFiles } from '../compareFiles';
+import { compareBytes } from '../compareBytes';
 import { createLocalRenderer } from '../createLocalRenderer';
 
 interface PageOutput {
@@ -41,7 +41,12 @@ async function printComparison(
   const renderer = createLocalRenderer();
   try {
     await mkdir(outputDirectory, { recursive: true });
-    const results = await compareFiles(renderer, pathA, pathB);
+    const results = await compareBytes(
+      renderer,
+      await readFile(pathA),
+      await readFile(pathB),
+      [basename(pathA), basename(pathB)],
+    );
     const pages = await Promise.all(
       results.map(page => writePageOutput(page, outputDirectory)),
     );

@@ -1,10 +1,9 @@
 .compare-view {
   display: grid;
   flex: 1;
-  grid-template: 'title' auto 'controls' auto 'notice' auto 'stage' minmax(
-      0,
-      1fr
-    ) 'pages' auto 'stepper' auto / minmax(0, 1fr);
+  grid-template:
+    'title' auto 'controls' auto 'notice' auto 'stage' minmax(0, 1fr)
+    'pages' auto 'stepper' auto / minmax(0, 1fr);
   min-height: 0;
   & > .empty-state {
     grid-area: stage;
@@ -13,10 +12,12 @@
     padding-top: var(--space-xs);
   }
   @media (width >= 600px) {
-    grid-template: 'title title controls' auto 'notice notice notice' auto 'pages stage stage' minmax(
+    grid-template:
+      'title title controls' auto 'notice notice notice' auto 'pages stage stage' minmax(
         0,
         1fr
-      ) 'stepper stepper stepper' auto / auto minmax(0, 1fr) auto;
+      )
+      'stepper stepper stepper' auto / auto minmax(0, 1fr) auto;
   }
 }
 

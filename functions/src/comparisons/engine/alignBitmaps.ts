@@ -1,16 +1,23 @@
 import { mean } from 'es-toolkit';
 import type { Point } from '../../../../core/geometry/types';
 import type { Bitmap } from './bitmap';
-import { estimateOffset } from './estimateOffset';
+import { estimateOffsets } from './estimateOffsets';
 import { measurePatchError, selectPatches } from './patches';
 
-const MAX_MATCH_ERROR = 0.15;
+export const MAX_MATCH_ERROR = 0.15;
 const MIN_MATCHED_FRACTION = 0.5;
 /** When more patches than this stayed, elements moved and the page did not. */
 const MAX_STATIONARY_FRACTION = 0.03;
 const MIN_UNCHANGED_FRACTION = 0.3;
+const MIN_FRACTION_TO_SKIP_SEARCH = 0.85;
 const MAX_COMPRESSION_ERROR = 0.015;
-const NEIGHBOR_STEPS = [0, -1, 1];
+const NEIGHBOR_STEPS = [
+  { x: -1, y: 0 },
+  { x: 1, y: 0 },
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+];
+const REFINED_ESTIMATE_COUNT = 2;
 
 /** How unchanged artwork differs between the versions: not at all, in level only, or in edge position too. */
 export type NoiseKind = 'none' | 'compression' | 'resampling';
@@ -34,6 +41,13 @@ function getFraction(
   predicate: (error: number, index: number) => boolean,
 ): number {
   return errors.filter(predicate).length / errors.length;
+}
+
+/** The sort is stable, so the earlier candidate wins a tie. */
+function rankCandidates(candidates: Candidate[]): Candidate[] {
+  return candidates.toSorted(
+    (first, second) => first.meanError - second.meanError,
+  );
 }
 
 function isWholePageShift(centered: Candidate, shifted: Candidate): boolean {
@@ -86,17 +100,36 @@ export function alignBitmaps(bitmapA: Bitmap, bitmapB: Bitmap): Alignment {
     return { offset, errors, meanError: mean(errors) };
   }
 
-  function findBestShift(): Candidate {
-    const { x, y } = estimateOffset(bitmapA, bitmapB);
-    return NEIGHBOR_STEPS.flatMap(stepY =>
-      NEIGHBOR_STEPS.map(stepX =>
-        evaluateOffset({ x: x + stepX, y: y + stepY }),
-      ),
-    ).reduce((best, next) => (next.meanError < best.meanError ? next : best));
+  /** Hill climbing, one pixel at a time. */
+  function refineCandidate(candidate: Candidate): Candidate {
+    const { x, y } = candidate.offset;
+    const neighbors = NEIGHBOR_STEPS.map(step =>
+      evaluateOffset({ x: x + step.x, y: y + step.y }),
+    );
+    const [best] = rankCandidates([candidate, ...neighbors]);
+    return best === candidate ? candidate : refineCandidate(best);
   }
 
   const centered = evaluateOffset(centerOffset);
-  const shifted = centered.meanError > 0 ? findBestShift() : centered;
+  const centeredAlignment = {
+    offset: centerOffset,
+    meanError: centered.meanError,
+    noiseKind: classifyNoise(centered.errors),
+  };
+  if (
+    getFraction(centered.errors, error => error === 0) >=
+    MIN_FRACTION_TO_SKIP_SEARCH
+  ) {
+    return centeredAlignment;
+  }
+  const estimates = rankCandidates(
+    estimateOffsets(bitmapA, bitmapB).map(evaluateOffset),
+  );
+  const [shifted] = rankCandidates(
+    [centered, ...estimates.slice(0, REFINED_ESTIMATE_COUNT)].map(
+      refineCandidate,
+    ),
+  );
   if (isWholePageShift(centered, shifted)) {
     return {
       offset: shifted.offset,
@@ -104,9 +137,5 @@ export function alignBitmaps(bitmapA: Bitmap, bitmapB: Bitmap): Alignment {
       noiseKind: 'resampling',
     };
   }
-  return {
-    offset: centerOffset,
-    meanError: centered.meanError,
-    noiseKind: classifyNoise(centered.errors),
-  };
+  return centeredAlignment;
 }

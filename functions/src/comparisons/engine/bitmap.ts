@@ -21,27 +21,6 @@ export function createBitmap({ pixels, width, height }: RgbaImage): Bitmap {
   return { words, width, height };
 }
 
-export function getRed(word: number): number {
-  return word & 0xff;
-}
-
-export function getGreen(word: number): number {
-  return (word >> 8) & 0xff;
-}
-
-export function getBlue(word: number): number {
-  return (word >> 16) & 0xff;
-}
-
-export function getAlpha(word: number): number {
-  return word >>> 24;
-}
-
-/** BT.601 luma, the channel that JPEG and WebP keep at full resolution. */
-export function getLuma(word: number): number {
-  return (77 * getRed(word) + 150 * getGreen(word) + 29 * getBlue(word)) >> 8;
-}
-
 /** Extends `bitmap` to `bounds`, which must contain it, by repeating its edge pixels. */
 export function extendBitmap(bitmap: Bitmap, bounds: Rect): Int32Array {
   const { words, width, height } = bitmap;

@@ -105,3 +105,14 @@ export function findDifferingBlocks(grid: BlockGrid): number[] {
   }
   return listSetIndexes(flags);
 }
+
+/** Selects at most `sampleCount` evenly spaced blocks. */
+export function sampleBlocks(
+  blockIndexes: number[],
+  sampleCount: number,
+): number[] {
+  const stride = Math.ceil(blockIndexes.length / sampleCount);
+  return blockIndexes.filter(
+    (_blockIndex, position) => position % stride === 0,
+  );
+}

@@ -1,6 +1,8 @@
 import type { Rect, Size } from '../../../../core/geometry/types';
-import { getBlue, getGreen, getRed } from './bitmap';
 import { getBlockBounds, type BlockGrid, type Bounds } from './blockGrid';
+import { pixelReaders } from './pixelReaders';
+
+const { getBlue, getGreen, getRed } = pixelReaders;
 
 const MAX_MASK_LONG_EDGE = 1024;
 /** In a changed block, pixels below this fraction of its peak difference stay untinted. */

@@ -1,24 +1,21 @@
 import type { Point, Rect } from '../../../../core/geometry/types';
 import type { ChangeRegion } from '../../../../core/records/comparisons';
 import type { RgbaImage } from '../../rendering/types';
-import { alignBitmaps, type NoiseKind } from './alignBitmaps';
+import { alignBitmaps, MAX_MATCH_ERROR } from './alignBitmaps';
+import { analyzePair, type PairAnalysis } from './analyzePair';
 import { createBitmap, extendBitmap, type Bitmap } from './bitmap';
-import {
-  createBlockGrid,
-  findDifferingBlocks,
-  listSetIndexes,
-  type BlockGrid,
-} from './blockGrid';
+import { createBlockGrid, listSetIndexes, type BlockGrid } from './blockGrid';
 import { createChangeMask, type ChangeMask } from './changeMask';
 import { findCoherentChanges } from './findCoherentChanges';
 import { findColorChanges } from './findColorChanges';
 import { findRegions } from './findRegions';
 import { findShapeChanges } from './findShapeChanges';
-import { createContrastReader } from './localContrast';
 
 export interface ImageDifference {
   /** Position of A's origin in B, in pixels. */
   offset: Point;
+  /** False when the images have little artwork in common. */
+  isRelated: boolean;
   mask: ChangeMask;
   changedRatio: number;
   regions: ChangeRegion[];
@@ -43,13 +40,11 @@ function overlayBitmaps(
   return { grid, pageB: { x: -x, y: -y, w: bitmapB.width, h: bitmapB.height } };
 }
 
-function findChangedBlocks(grid: BlockGrid, noiseKind: NoiseKind): Set<number> {
-  const differingBlocks = findDifferingBlocks(grid);
-  const readContrast = createContrastReader(grid);
+function findChangedBlocks(analysis: PairAnalysis): Set<number> {
   return new Set([
-    ...findShapeChanges(grid, differingBlocks, readContrast),
-    ...findColorChanges(grid, differingBlocks, readContrast, noiseKind),
-    ...findCoherentChanges(grid, differingBlocks, noiseKind),
+    ...findShapeChanges(analysis),
+    ...findColorChanges(analysis),
+    ...findCoherentChanges(analysis),
   ]);
 }
 
@@ -60,16 +55,14 @@ export function compareImages(
 ): ImageDifference {
   const bitmapA = createBitmap(imageA);
   const bitmapB = createBitmap(imageB);
-  const { offset, noiseKind } = alignBitmaps(bitmapA, bitmapB);
+  const { offset, meanError, noiseKind } = alignBitmaps(bitmapA, bitmapB);
   const { grid, pageB } = overlayBitmaps(bitmapA, bitmapB, offset);
-  const mask = createChangeMask(
-    grid,
-    findChangedBlocks(grid, noiseKind),
-    pageB,
-  );
+  const changedBlocks = findChangedBlocks(analyzePair(grid, noiseKind));
+  const mask = createChangeMask(grid, changedBlocks, pageB);
   const changedCells = listSetIndexes(mask.cells);
   return {
     offset,
+    isRelated: meanError <= MAX_MATCH_ERROR,
     mask,
     changedRatio: changedCells.length / mask.cells.length,
     regions: findRegions(changedCells, mask),

@@ -47,7 +47,10 @@ async function comparePagePair(
 ): Promise<ComparedPage> {
   const plan = await chooseRenderPlan(sourceA, sourceB);
   const [imageA, imageB] = await renderPagePair(sourceA, sourceB, plan);
-  const { offset, mask, changedRatio, regions } = compareImages(imageA, imageB);
+  const { offset, isRelated, mask, changedRatio, regions } = compareImages(
+    imageA,
+    imageB,
+  );
   const isChanged = regions.length > 0;
   return {
     pageIndex: sourceB.page.index,
@@ -55,7 +58,7 @@ async function comparePagePair(
     changedRatio,
     regions,
     shift: measureShift(sourceA.page, sourceB.page, plan, offset),
-    resize: measureResize(sourceA.page, sourceB.page, plan),
+    resize: measureResize(sourceA.page, sourceB.page, plan, isRelated),
     boundsOfA: {
       x: offset.x / imageB.width,
       y: offset.y / imageB.height,

@@ -1,43 +1,50 @@
 import type { Size } from '../../../../core/geometry/types';
 
-/** Groups row-major cell indexes into 8-connected components. */
-export function findConnectedComponents(
-  cellIndexes: number[],
-  { width, height }: Size,
-): number[][] {
-  const isPending = new Uint8Array(width * height);
-  for (const cellIndex of cellIndexes) {
-    isPending[cellIndex] = 1;
-  }
+const UNLABELED = -1;
 
-  function collectComponent(seedIndex: number): number[] {
-    const component = [seedIndex];
-    isPending[seedIndex] = 0;
-    // Breadth-first search: the loop also visits the cells that it appends.
-    for (const cellIndex of component) {
-      const x = cellIndex % width;
-      const y = Math.floor(cellIndex / width);
-      for (let row = Math.max(y - 1, 0); row < Math.min(y + 2, height); row++) {
-        for (
-          let column = Math.max(x - 1, 0);
-          column < Math.min(x + 2, width);
-          column++
-        ) {
-          if (isPending[row * width + column] === 1) {
-            isPending[row * width + column] = 0;
-            component.push(row * width + column);
-          }
+function labelComponent(
+  labels: Int32Array,
+  { width, height }: Size,
+  seedIndex: number,
+  label: number,
+): void {
+  const stack = [seedIndex];
+  labels[seedIndex] = label;
+  while (stack.length > 0) {
+    const cellIndex = stack.pop()!;
+    const x = cellIndex % width;
+    const y = (cellIndex - x) / width;
+    const right = Math.min(x + 2, width);
+    const bottom = Math.min(y + 2, height);
+    for (let row = Math.max(y - 1, 0); row < bottom; row++) {
+      for (let column = Math.max(x - 1, 0); column < right; column++) {
+        const neighborIndex = row * width + column;
+        if (labels[neighborIndex] === UNLABELED) {
+          labels[neighborIndex] = label;
+          stack.push(neighborIndex);
         }
       }
     }
-    return component;
   }
+}
 
+/** Groups row-major cell indexes into 8-connected components, preserving their order. */
+export function findConnectedComponents(
+  cellIndexes: number[],
+  size: Size,
+): number[][] {
+  // 0 is an empty cell; a positive label is a component's 1-based number.
+  const labels = new Int32Array(size.width * size.height);
+  for (const cellIndex of cellIndexes) {
+    labels[cellIndex] = UNLABELED;
+  }
   const components: number[][] = [];
   for (const cellIndex of cellIndexes) {
-    if (isPending[cellIndex] === 1) {
-      components.push(collectComponent(cellIndex));
+    if (labels[cellIndex] === UNLABELED) {
+      components.push([]);
+      labelComponent(labels, size, cellIndex, components.length);
     }
+    components[labels[cellIndex] - 1].push(cellIndex);
   }
   return components;
 }

@@ -1,13 +1,15 @@
-import type { NoiseKind } from './alignBitmaps';
-import { getBlue, getGreen, getRed } from './bitmap';
-import { getBlockBounds, type BlockGrid } from './blockGrid';
-import { findConnectedComponents } from './connectedComponents';
+import type { PairAnalysis } from './analyzePair';
+import { getBlockBounds, sampleBlocks, type BlockGrid } from './blockGrid';
+import { pixelReaders } from './pixelReaders';
+
+const { getBlue, getGreen, getRed } = pixelReaders;
 
 /** Net difference over absolute difference: near 0 for noise or movement, 1 for added ink. */
 const MIN_COHERENCE = 0.8;
 /** Summed over the RGB channels, per differing pixel. */
 const MIN_MEAN_DIFFERENCE = 9;
 const MIN_TOTAL_DIFFERENCE = 300;
+const SAMPLE_COUNT = 1000;
 
 interface DifferenceSummary {
   netDifference: number;
@@ -74,15 +76,14 @@ function isCoherentChange(grid: BlockGrid, blockIndexes: number[]): boolean {
  * recolored small text, by their differences all having the same sign. Noise
  * can do that locally, so a noisy pair is tested only as a whole.
  */
-export function findCoherentChanges(
-  grid: BlockGrid,
-  differingBlocks: number[],
-  noiseKind: NoiseKind,
-): number[] {
-  const gridSize = { width: grid.columnCount, height: grid.rowCount };
-  const groups =
-    noiseKind === 'none'
-      ? findConnectedComponents(differingBlocks, gridSize)
-      : [differingBlocks];
-  return groups.filter(group => isCoherentChange(grid, group)).flat();
+export function findCoherentChanges({
+  grid,
+  noiseKind,
+  differingBlocks,
+  differingAreas,
+}: PairAnalysis): number[] {
+  const areas = noiseKind === 'none' ? differingAreas : [differingBlocks];
+  return areas
+    .filter(area => isCoherentChange(grid, sampleBlocks(area, SAMPLE_COUNT)))
+    .flat();
 }

@@ -1,54 +1,52 @@
-import type { NoiseKind } from './alignBitmaps';
-import { getBlue, getGreen, getRed } from './bitmap';
+import { mapValues } from 'es-toolkit';
+import type { PairAnalysis } from './analyzePair';
 import { getBlockBounds, getNeighborhood, type BlockGrid } from './blockGrid';
-import type { ChannelValues, ContrastReader } from './localContrast';
+import { CHANNEL_WEIGHTS, type Channel } from './localContrast';
+import { pixelReaders } from './pixelReaders';
 
-/** About ΔE 2 on each axis, and above the rounding of a low-quality JPEG's flat areas. */
-const BASE_TOLERANCE: ChannelValues = { luma: 3.5, blue: 5.5, red: 4.5 };
-/** Fractions of the local contrast. Compression preserves mean luma but subsamples color. */
-const COMPRESSION_TOLERANCE: ChannelValues = {
-  luma: 0.04,
-  blue: 0.16,
-  red: 0.16,
-};
-const RESAMPLING_TOLERANCE: ChannelValues = {
-  luma: 0.16,
-  blue: 0.16,
-  red: 0.16,
-};
+const { getRed, getGreen, getBlue } = pixelReaders;
+
+const CHANNELS = Object.keys(CHANNEL_WEIGHTS) as Channel[];
+/** In levels: about ΔE 2, and above the rounding of a low-quality JPEG's flat areas. */
+const BASE_TOLERANCE = { luma: 3.5, blueDifference: 5.5, redDifference: 4.5 };
+/** As a fraction of the local contrast. */
+const CONTRAST_TOLERANCE = 0.16;
+/** Compression preserves mean luma, although it subsamples color. */
+const STATIONARY_LUMA_TOLERANCE = 0.04;
 /** Clipping to the RGB gamut leaks an error in one channel into the others. */
 const CROSS_CHANNEL_TOLERANCE = 0.015;
 
 /** Mean of B − A per block. */
-type DifferencePlanes = Record<keyof ChannelValues, Float32Array>;
-
 function measureDifferences(
   grid: BlockGrid,
   differingBlocks: number[],
-): DifferencePlanes {
+): Record<Channel, Float32Array> {
   const { wordsA, wordsB, width, columnCount, rowCount } = grid;
-  const planes = {
-    luma: new Float32Array(columnCount * rowCount),
-    blue: new Float32Array(columnCount * rowCount),
-    red: new Float32Array(columnCount * rowCount),
-  };
+  const planes = mapValues(
+    CHANNEL_WEIGHTS,
+    () => new Float32Array(columnCount * rowCount),
+  );
   for (const blockIndex of differingBlocks) {
     const { left, top, right, bottom } = getBlockBounds(grid, blockIndex);
     let red = 0;
     let green = 0;
     let blue = 0;
     for (let y = top; y < bottom; y++) {
-      for (let index = y * width + left; index < y * width + right; index++) {
-        red += getRed(wordsB[index]) - getRed(wordsA[index]);
-        green += getGreen(wordsB[index]) - getGreen(wordsA[index]);
-        blue += getBlue(wordsB[index]) - getBlue(wordsA[index]);
+      for (let x = left; x < right; x++) {
+        const wordA = wordsA[y * width + x];
+        const wordB = wordsB[y * width + x];
+        red += getRed(wordB) - getRed(wordA);
+        green += getGreen(wordB) - getGreen(wordA);
+        blue += getBlue(wordB) - getBlue(wordA);
       }
     }
     const pixelCount = (right - left) * (bottom - top);
-    const luma = 0.299 * red + 0.587 * green + 0.114 * blue;
+    const weights = CHANNEL_WEIGHTS.luma;
+    const luma =
+      (weights.red * red + weights.green * green + weights.blue * blue) / 256;
     planes.luma[blockIndex] = luma / pixelCount;
-    planes.blue[blockIndex] = (blue - luma) / pixelCount;
-    planes.red[blockIndex] = (red - luma) / pixelCount;
+    planes.blueDifference[blockIndex] = (blue - luma) / pixelCount;
+    planes.redDifference[blockIndex] = (red - luma) / pixelCount;
   }
   return planes;
 }
@@ -71,33 +69,35 @@ function getSustainedDifference(
 }
 
 /** Finds blocks whose mean color changed: a drifted brand color, a pale tint, recolored text. */
-export function findColorChanges(
-  grid: BlockGrid,
-  differingBlocks: number[],
-  readContrast: ContrastReader,
-  noiseKind: NoiseKind,
-): number[] {
+export function findColorChanges({
+  grid,
+  differingBlocks,
+  readContrast,
+  noiseKind,
+}: PairAnalysis): number[] {
   const planes = measureDifferences(grid, differingBlocks);
-  const contrastTolerance =
-    noiseKind === 'resampling' ? RESAMPLING_TOLERANCE : COMPRESSION_TOLERANCE;
-  return (['luma', 'blue', 'red'] as const).flatMap(channel => {
+  return CHANNELS.flatMap(channel => {
     const plane = planes[channel];
     const baseTolerance = BASE_TOLERANCE[channel];
+    const contrastTolerance =
+      channel === 'luma' && noiseKind !== 'resampling'
+        ? STATIONARY_LUMA_TOLERANCE
+        : CONTRAST_TOLERANCE;
     return differingBlocks.filter(blockIndex => {
       if (Math.abs(plane[blockIndex]) <= baseTolerance) {
         return false;
       }
-      const excess =
-        getSustainedDifference(grid, plane, blockIndex) - baseTolerance;
-      if (excess <= 0) {
+      const difference = getSustainedDifference(grid, plane, blockIndex);
+      if (difference <= baseTolerance) {
         return false;
       }
-      const contrast = readContrast(blockIndex);
-      const maxContrast = Math.max(contrast.luma, contrast.blue, contrast.red);
-      return (
-        excess >
-        contrastTolerance[channel] * contrast[channel] +
-          CROSS_CHANNEL_TOLERANCE * maxContrast
+      const excess =
+        difference -
+        baseTolerance -
+        contrastTolerance * readContrast(blockIndex, channel);
+      return CHANNELS.every(
+        other =>
+          excess > CROSS_CHANNEL_TOLERANCE * readContrast(blockIndex, other),
       );
     });
   });

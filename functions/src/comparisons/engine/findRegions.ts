@@ -29,9 +29,7 @@ function createCluster(
   columnCount: number,
 ): Cluster {
   const runs: Bounds[][] = [];
-  for (const index of bucketIndexes.toSorted(
-    (first, second) => first - second,
-  )) {
+  for (const index of bucketIndexes) {
     if (index % columnCount === 0 || !buckets[index - 1]) {
       runs.push([]);
     }

@@ -1,59 +1,50 @@
-import { getLuma } from './bitmap';
-import { getBlockBounds, type BlockGrid } from './blockGrid';
-import type { ContrastReader } from './localContrast';
+import type { PairAnalysis } from './analyzePair';
+import type { BitmapPair } from './bitmap';
+import { getBlockBounds } from './blockGrid';
+import { measureNoiseFloor } from './measureNoiseFloor';
+import { pixelReaders } from './pixelReaders';
 
-const BASE_TOLERANCE = 12;
+const { getLuma } = pixelReaders;
+
 const CONTRAST_TOLERANCE = 0.22;
 /** Averaging 3 × 3 pixels dilutes a thin stroke, so the smoothed test allows less. */
-const SMOOTHED_TOLERANCE_FACTOR = 0.6;
+const SMOOTHED_FACTOR = 0.6;
+/** Rasterizers round a hairline to a whole pixel, which changes its average too. */
+const HAIRLINE_SMOOTHED_FACTOR = 0.85;
+/** From this size, the strokes of small text are wider than a hairline. */
+const HIGH_RESOLUTION_LONG_EDGE_PX = 3000;
+const GRAY_WORD_MULTIPLIER = 0x010101;
 
-/** Coordinates outside the bitmap read its nearest edge pixel. */
-function readLuma(
-  { width, height }: BlockGrid,
-  words: Int32Array,
-  x: number,
-  y: number,
-): number {
-  const column = Math.min(Math.max(x, 0), width - 1);
-  const row = Math.min(Math.max(y, 0), height - 1);
-  return getLuma(words[row * width + column]);
-}
+/** Reused for every smoothed neighborhood. */
+const smoothedPair: BitmapPair = {
+  width: 3,
+  height: 3,
+  wordsA: new Int32Array(9),
+  wordsB: new Int32Array(9),
+};
 
-function readSmoothedLuma(
-  grid: BlockGrid,
-  words: Int32Array,
-  x: number,
-  y: number,
-): number {
-  let sum = 0;
-  for (let row = y - 1; row <= y + 1; row++) {
-    for (let column = x - 1; column <= x + 1; column++) {
-      sum += readLuma(grid, words, column, row);
-    }
-  }
-  return Math.round(sum / 9);
-}
-
-/** True when either version's value at (x, y) is outside the range of the other's 3 × 3 neighborhood. */
+/** True when either version's luma at (x, y) is outside the range of the other's 3 × 3 neighborhood. */
 function isOutlier(
-  grid: BlockGrid,
-  readValue: typeof readLuma,
+  { wordsA, wordsB, width, height }: BitmapPair,
   x: number,
   y: number,
   tolerance: number,
 ): boolean {
-  const valueA = readValue(grid, grid.wordsA, x, y);
-  const valueB = readValue(grid, grid.wordsB, x, y);
-  const darkerWords = valueA < valueB ? grid.wordsA : grid.wordsB;
-  const lighterWords = valueA < valueB ? grid.wordsB : grid.wordsA;
-  const darkLimit = Math.min(valueA, valueB) + tolerance;
-  const lightLimit = Math.max(valueA, valueB) - tolerance;
+  const lumaA = getLuma(wordsA[y * width + x]);
+  const lumaB = getLuma(wordsB[y * width + x]);
+  const darkerWords = lumaA < lumaB ? wordsA : wordsB;
+  const lighterWords = lumaA < lumaB ? wordsB : wordsA;
+  const darkLimit = Math.min(lumaA, lumaB) + tolerance;
+  const lightLimit = Math.max(lumaA, lumaB) - tolerance;
+  const right = Math.min(x + 2, width);
+  const bottom = Math.min(y + 2, height);
   let hasDarkMatch = false;
   let hasLightMatch = false;
-  for (let row = y - 1; row <= y + 1; row++) {
-    for (let column = x - 1; column <= x + 1; column++) {
-      hasDarkMatch ||= readValue(grid, lighterWords, column, row) <= darkLimit;
-      hasLightMatch ||= readValue(grid, darkerWords, column, row) >= lightLimit;
+  for (let row = Math.max(y - 1, 0); row < bottom; row++) {
+    for (let column = Math.max(x - 1, 0); column < right; column++) {
+      const index = row * width + column;
+      hasDarkMatch ||= getLuma(lighterWords[index]) <= darkLimit;
+      hasLightMatch ||= getLuma(darkerWords[index]) >= lightLimit;
       if (hasDarkMatch && hasLightMatch) {
         return false;
       }
@@ -62,37 +53,91 @@ function isOutlier(
   return true;
 }
 
-function hasShapeChange(
-  grid: BlockGrid,
-  blockIndex: number,
-  readContrast: ContrastReader,
+/** The mean luma of the 3 × 3 pixels around (x, y), as a gray pixel. */
+function getSmoothedWord(
+  { width, height }: BitmapPair,
+  words: Int32Array,
+  x: number,
+  y: number,
+): number {
+  const right = Math.min(x + 2, width);
+  const bottom = Math.min(y + 2, height);
+  let sum = 0;
+  let pixelCount = 0;
+  for (let row = Math.max(y - 1, 0); row < bottom; row++) {
+    for (let column = Math.max(x - 1, 0); column < right; column++) {
+      sum += getLuma(words[row * width + column]);
+      pixelCount++;
+    }
+  }
+  return Math.round(sum / pixelCount) * GRAY_WORD_MULTIPLIER;
+}
+
+function isSmoothedOutlier(
+  pair: BitmapPair,
+  x: number,
+  y: number,
+  tolerance: number,
 ): boolean {
+  let index = 0;
+  for (let row = y - 1; row <= y + 1; row++) {
+    for (let column = x - 1; column <= x + 1; column++, index++) {
+      smoothedPair.wordsA[index] = getSmoothedWord(
+        pair,
+        pair.wordsA,
+        column,
+        row,
+      );
+      smoothedPair.wordsB[index] = getSmoothedWord(
+        pair,
+        pair.wordsB,
+        column,
+        row,
+      );
+    }
+  }
+  return isOutlier(smoothedPair, 1, 1, tolerance);
+}
+
+function getSmoothedFactor({ grid, noiseKind }: PairAnalysis): number {
+  const isHighResolution =
+    Math.max(grid.width, grid.height) >= HIGH_RESOLUTION_LONG_EDGE_PX;
+  return noiseKind === 'resampling' || isHighResolution
+    ? HAIRLINE_SMOOTHED_FACTOR
+    : SMOOTHED_FACTOR;
+}
+
+function hasShapeChange(
+  analysis: PairAnalysis,
+  blockIndex: number,
+  noiseFloor: number,
+): boolean {
+  const { grid, readContrast } = analysis;
   const { wordsA, wordsB, width } = grid;
   const { left, top, right, bottom } = getBlockBounds(grid, blockIndex);
-  let tolerance: number | undefined;
+  let tolerance = noiseFloor;
   for (let y = top; y < bottom; y++) {
     for (let x = left; x < right; x++) {
-      const index = y * width + x;
-      const difference = Math.abs(
-        getLuma(wordsA[index]) - getLuma(wordsB[index]),
-      );
+      const wordA = wordsA[y * width + x];
+      const wordB = wordsB[y * width + x];
       if (
-        difference <= BASE_TOLERANCE ||
-        !isOutlier(grid, readLuma, x, y, tolerance ?? BASE_TOLERANCE)
+        wordA === wordB ||
+        Math.abs(getLuma(wordA) - getLuma(wordB)) <= tolerance ||
+        !isOutlier(grid, x, y, tolerance)
       ) {
         continue;
       }
-      tolerance ??= Math.round(
-        BASE_TOLERANCE + CONTRAST_TOLERANCE * readContrast(blockIndex).luma,
-      );
+      // Measuring contrast is slow, so it waits until the noise floor is exceeded.
+      tolerance =
+        noiseFloor +
+        Math.round(CONTRAST_TOLERANCE * readContrast(blockIndex, 'luma'));
       if (
-        isOutlier(grid, readLuma, x, y, tolerance) &&
-        isOutlier(
+        isOutlier(grid, x, y, tolerance) &&
+        isSmoothedOutlier(
           grid,
-          readSmoothedLuma,
           x,
           y,
-          Math.round(tolerance * SMOOTHED_TOLERANCE_FACTOR),
+          Math.round(tolerance * getSmoothedFactor(analysis)),
         )
       ) {
         return true;
@@ -106,12 +151,11 @@ function hasShapeChange(
  * Finds blocks where a stroke appeared or disappeared. An edge may move by one
  * pixel, and a stroke may be sharper or softer, without counting as a change.
  */
-export function findShapeChanges(
-  grid: BlockGrid,
-  differingBlocks: number[],
-  readContrast: ContrastReader,
-): number[] {
-  return differingBlocks.filter(blockIndex =>
-    hasShapeChange(grid, blockIndex, readContrast),
-  );
+export function findShapeChanges(analysis: PairAnalysis): number[] {
+  return analysis.differingAreas.flatMap(area => {
+    const noiseFloor = measureNoiseFloor(analysis.grid, area);
+    return area.filter(blockIndex =>
+      hasShapeChange(analysis, blockIndex, noiseFloor),
+    );
+  });
 }

@@ -1,6 +1,9 @@
 import sharp from 'sharp';
 import type { RgbaImage } from '../../rendering/types';
-import { createBitmap, getAlpha, getLuma } from './bitmap';
+import { createBitmap } from './bitmap';
+import { pixelReaders } from './pixelReaders';
+
+const { getAlpha, getLuma } = pixelReaders;
 
 const PAPER = '#ffffff';
 /** Distinct from white, black and neutral gray artwork. */

@@ -1,90 +1,82 @@
-import { getBlue, getLuma, getRed } from './bitmap';
-import {
-  getBlockBounds,
-  getNeighborhood,
-  type BlockGrid,
-  type Bounds,
-} from './blockGrid';
+import { mapValues } from 'es-toolkit';
+import { getBlockBounds, getNeighborhood, type BlockGrid } from './blockGrid';
+import { pixelReaders } from './pixelReaders';
 
-/** Luma and the two color differences B − Y and R − Y, in 8-bit levels. */
-export interface ChannelValues {
-  luma: number;
-  blue: number;
-  red: number;
-}
+const { getRed, getGreen, getBlue } = pixelReaders;
 
-/** Returns the contrast that both versions have around a block. */
-export type ContrastReader = (blockIndex: number) => ChannelValues;
+/** RGB weights, in 256ths, of luma and the color differences B − Y and R − Y. */
+export const CHANNEL_WEIGHTS = {
+  luma: { red: 77, green: 150, blue: 29 },
+  blueDifference: { red: -77, green: -150, blue: 227 },
+  redDifference: { red: 179, green: -150, blue: -29 },
+};
 
-const CHANNEL_COUNT = 3;
+export type Channel = keyof typeof CHANNEL_WEIGHTS;
+
+/** Returns the range of levels that both versions have around a block. */
+export type ContrastReader = (blockIndex: number, channel: Channel) => number;
+
 const MAX_LEVEL = 255;
 
-function createRangeReader(grid: BlockGrid, words: Int32Array): ContrastReader {
-  const { width, columnCount, rowCount } = grid;
-  const isMeasured = new Uint8Array(columnCount * rowCount);
-  const minima = new Int16Array(isMeasured.length * CHANNEL_COUNT);
-  const maxima = new Int16Array(isMeasured.length * CHANNEL_COUNT);
+/** The extreme levels of one channel of one bitmap, measured per block on first use. */
+class LevelRanges {
+  private readonly isMeasured: Uint8Array;
+  private readonly minima: Int16Array;
+  private readonly maxima: Int16Array;
 
-  function measureBlock(blockIndex: number): void {
-    const { left, top, right, bottom } = getBlockBounds(grid, blockIndex);
-    const min = { luma: MAX_LEVEL, blue: MAX_LEVEL, red: MAX_LEVEL };
-    const max = { luma: 0, blue: -MAX_LEVEL, red: -MAX_LEVEL };
-    let previousWord = ~words[top * width + left];
-    for (let y = top; y < bottom; y++) {
-      for (let x = left; x < right; x++) {
-        const word = words[y * width + x];
-        if (word === previousWord) {
-          continue;
-        }
-        previousWord = word;
-        const luma = getLuma(word);
-        const blue = getBlue(word) - luma;
-        const red = getRed(word) - luma;
-        min.luma = Math.min(min.luma, luma);
-        max.luma = Math.max(max.luma, luma);
-        min.blue = Math.min(min.blue, blue);
-        max.blue = Math.max(max.blue, blue);
-        min.red = Math.min(min.red, red);
-        max.red = Math.max(max.red, red);
-      }
-    }
-    const offset = blockIndex * CHANNEL_COUNT;
-    minima[offset] = min.luma;
-    minima[offset + 1] = min.blue;
-    minima[offset + 2] = min.red;
-    maxima[offset] = max.luma;
-    maxima[offset + 1] = max.blue;
-    maxima[offset + 2] = max.red;
-    isMeasured[blockIndex] = 1;
+  constructor(
+    private readonly grid: BlockGrid,
+    private readonly words: Int32Array,
+    private readonly channel: Channel,
+  ) {
+    const blockCount = grid.columnCount * grid.rowCount;
+    this.isMeasured = new Uint8Array(blockCount);
+    this.minima = new Int16Array(blockCount);
+    this.maxima = new Int16Array(blockCount);
   }
 
-  function getRange(
-    { left, top, right, bottom }: Bounds,
-    channelIndex: number,
-  ): number {
+  getRangeAround(centerIndex: number): number {
+    const { left, top, right, bottom } = getNeighborhood(
+      this.grid,
+      centerIndex,
+    );
     let min = MAX_LEVEL;
     let max = -MAX_LEVEL;
     for (let row = top; row < bottom; row++) {
       for (let column = left; column < right; column++) {
-        const blockIndex = row * columnCount + column;
-        if (isMeasured[blockIndex] === 0) {
-          measureBlock(blockIndex);
+        const blockIndex = row * this.grid.columnCount + column;
+        if (this.isMeasured[blockIndex] === 0) {
+          this.measureBlock(blockIndex);
         }
-        min = Math.min(min, minima[blockIndex * CHANNEL_COUNT + channelIndex]);
-        max = Math.max(max, maxima[blockIndex * CHANNEL_COUNT + channelIndex]);
+        min = Math.min(min, this.minima[blockIndex]);
+        max = Math.max(max, this.maxima[blockIndex]);
       }
     }
     return max - min;
   }
 
-  return blockIndex => {
-    const blocks = getNeighborhood(grid, blockIndex);
-    return {
-      luma: getRange(blocks, 0),
-      blue: getRange(blocks, 1),
-      red: getRange(blocks, 2),
-    };
-  };
+  private measureBlock(blockIndex: number): void {
+    const { grid, words } = this;
+    const { red, green, blue } = CHANNEL_WEIGHTS[this.channel];
+    const { left, top, right, bottom } = getBlockBounds(grid, blockIndex);
+    let min = MAX_LEVEL;
+    let max = -MAX_LEVEL;
+    for (let y = top; y < bottom; y++) {
+      for (let x = left; x < right; x++) {
+        const word = words[y * grid.width + x];
+        const level =
+          (red * getRed(word) +
+            green * getGreen(word) +
+            blue * getBlue(word)) >>
+          8;
+        min = Math.min(min, level);
+        max = Math.max(max, level);
+      }
+    }
+    this.minima[blockIndex] = min;
+    this.maxima[blockIndex] = max;
+    this.isMeasured[blockIndex] = 1;
+  }
 }
 
 /**
@@ -93,15 +85,15 @@ function createRangeReader(grid: BlockGrid, words: Int32Array): ContrastReader {
  * raise its own tolerance.
  */
 export function createContrastReader(grid: BlockGrid): ContrastReader {
-  const readRangeA = createRangeReader(grid, grid.wordsA);
-  const readRangeB = createRangeReader(grid, grid.wordsB);
-  return blockIndex => {
-    const rangeA = readRangeA(blockIndex);
-    const rangeB = readRangeB(blockIndex);
-    return {
-      luma: Math.min(rangeA.luma, rangeB.luma),
-      blue: Math.min(rangeA.blue, rangeB.blue),
-      red: Math.min(rangeA.red, rangeB.red),
-    };
-  };
+  const [rangesA, rangesB] = [grid.wordsA, grid.wordsB].map(words =>
+    mapValues(
+      CHANNEL_WEIGHTS,
+      (_weights, channel) => new LevelRanges(grid, words, channel),
+    ),
+  );
+  return (blockIndex, channel) =>
+    Math.min(
+      rangesA[channel].getRangeAround(blockIndex),
+      rangesB[channel].getRangeAround(blockIndex),
+    );
 }

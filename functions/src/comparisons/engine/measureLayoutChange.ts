@@ -15,6 +15,7 @@ export function measureResize(
   pageA: PageDimensions,
   pageB: PageDimensions,
   plan: RenderPlan,
+  isRelated: boolean,
 ): PageResize | null {
   const { unit, sizeA, sizeB } = getPageSizes(pageA, pageB);
   const pixelLengthA = sizeA.width / plan.sizeA.width;
@@ -28,9 +29,8 @@ export function measureResize(
           Math.max(PRINT_SIZE_TOLERANCE_PT, pixelLengthB),
         )
       : isSameSize(plan.sizeA, plan.sizeB, 0);
-  return isUnchanged
-    ? null
-    : { unit, sizeA, sizeB, artworkScale: pixelLengthB / pixelLengthA };
+  const artworkScale = isRelated ? pixelLengthB / pixelLengthA : null;
+  return isUnchanged ? null : { unit, sizeA, sizeB, artworkScale };
 }
 
 /** Artwork that stays at the start, center or end of a resized page has not moved. */

@@ -1,5 +1,8 @@
 import type { Point } from '../../../../core/geometry/types';
-import { getLuma, type Bitmap } from './bitmap';
+import type { Bitmap } from './bitmap';
+import { pixelReaders } from './pixelReaders';
+
+const { getLuma } = pixelReaders;
 
 const PATCH_RADIUS = 6;
 const PATCH_AREA = (2 * PATCH_RADIUS) ** 2;
