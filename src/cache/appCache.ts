@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { omit } from 'es-toolkit';
 import type { AppServices } from '../services';
 import { logError } from '../utils/logError';
 import { removeQueriesOfFile } from './cachedFiles';
@@ -46,6 +47,9 @@ export function createAppCache({
     async removeFile(fileId) {
       await imageCache.deleteImagesOfFile(fileId);
       removeQueriesOfFile(queryClient, fileId);
+      draftStore.setState(({ draftsByFileId }) => ({
+        draftsByFileId: omit(draftsByFileId, [fileId]),
+      }));
     },
     async clear() {
       queryClient.clear();

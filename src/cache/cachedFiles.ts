@@ -1,5 +1,5 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { chunk, difference, orderBy, uniq, uniqBy } from 'es-toolkit/array';
+import { chunk, difference, orderBy, uniq, uniqBy } from 'es-toolkit';
 import type { FileRecord } from '../../core/records/base';
 import type { ProofFile } from '../../core/records/proofs';
 import { getFilesByIdQuery, MAX_IDS_PER_QUERY } from '../api/files';

@@ -55,11 +55,7 @@ export default function BottomSheet({
       >
         <View style={styles.sheet} onAccessibilityEscape={onClose}>
           <View style={[commonStyles.row, styles.header]}>
-            <AppText
-              variant="section"
-              numberOfLines={3}
-              style={commonStyles.fill}
-            >
+            <AppText variant="section" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton
@@ -102,5 +98,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -11,8 +11,8 @@ import type { Paging } from '../hooks/usePagedRecords';
 import { commonStyles } from './commonStyles';
 import LoadingState from './LoadingState';
 
-/** FlashList holds its scroll position by default, which would hide a new first item. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 100 };
+/** By default FlashList follows its first visible row, which hides new rows and jumps on a reorder. */
+const SCROLL_ANCHORING = { disabled: true };
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,

@@ -1,12 +1,28 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Page, ProofFile, Version } from '../../core/records/proofs';
 import { getFileQuery } from '../api/files';
 import { getPagesQuery, getVersionsQuery } from '../api/versions';
-import { useRecord, useRecords } from './useRecords';
+import { listCachedFiles } from '../cache/cachedFiles';
+import { getFirstRecord, useListenerOptions, useRecords } from './useRecords';
 
 /** `data` is null when the file has been deleted. */
 export function useFile(fileId: string): UseQueryResult<ProofFile | null> {
-  return useRecord(getFileQuery(fileId));
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...useListenerOptions(getFileQuery(fileId)),
+    select: getFirstRecord,
+    // The copy in the Files list saves a round trip when the file is first opened.
+    placeholderData: () => {
+      const listedFile = listCachedFiles(queryClient).find(
+        file => file.id === fileId,
+      );
+      return listedFile && [listedFile];
+    },
+  });
 }
 
 /** Oldest first, including a processing or failed version. */

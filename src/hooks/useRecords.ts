@@ -18,7 +18,7 @@ export interface RecordOptions {
   isPersisted?: boolean;
 }
 
-function useListenerOptions<Name extends OwnerCollectionName>(
+export function useListenerOptions<Name extends OwnerCollectionName>(
   query: RecordQuery<Name> | null,
   { isPersisted = true }: RecordOptions = {},
 ): Omit<UseQueryOptions<OwnerCollections[Name][]>, 'select'> {
@@ -37,7 +37,7 @@ function useListenerOptions<Name extends OwnerCollectionName>(
   };
 }
 
-function getFirstRecord<Item>(records: Item[]): Item | null {
+export function getFirstRecord<Item>(records: Item[]): Item | null {
   return records.at(0) ?? null;
 }
 

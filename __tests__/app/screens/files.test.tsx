@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AppError } from '../../../core/errors';
 import { MEGABYTE } from '../../../core/limits';
 import { FILES_PAGE_SIZE } from '../../../src/api/files';
@@ -102,6 +97,25 @@ describe('list', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Coffee box')).toBeOnTheScreen();
+  });
+
+  test('recovers from a rendering error with Reload', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const malformedFile = {
+      ...buildFile(),
+      thumbnailKey: 0 as unknown as string,
+    };
+    const services = createTestServices({
+      records: { files: [malformedFile] },
+    });
+    renderApp(services);
+    await screen.findByText('Something went wrong');
+    services.backend.putRecords({ files: [buildFile()] });
+
+    await pressButton('Reload');
+
+    expect(await screen.findByText('Coffee box')).toBeOnTheScreen();
+    consoleError.mockRestore();
   });
 
   test('reports a missed refusal until it is dismissed', async () => {

@@ -41,11 +41,7 @@ export default function ActivityRow({
   const { t, i18n } = useTranslation('viewer');
   const navigation = useNavigation();
   const { Icon, color } = ACTION_ICONS[item.action];
-  const source = [
-    item.fileName,
-    t('version', { ns: 'common', number: item.versionNo }),
-    formatTime(item.createdAt, i18n.language),
-  ].join(' · ');
+  const versionLabel = t('version', { ns: 'common', number: item.versionNo });
 
   return (
     <Touchable
@@ -60,9 +56,19 @@ export default function ActivityRow({
             {item.text}
           </AppText>
         )}
-        <AppText variant="caption" color="textSecondary">
-          {source}
-        </AppText>
+        <View style={commonStyles.row}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={commonStyles.fill}
+          >
+            {versionLabel} · {item.fileName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatTime(item.createdAt, i18n.language)}
+          </AppText>
+        </View>
       </View>
       {isUnread && (
         <View

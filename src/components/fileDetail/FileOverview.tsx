@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProofFile } from '../../../core/records/proofs';
 import { useSelectedVersion } from '../../hooks/files/useSelectedVersion';
-import { useVersions } from '../../hooks/useProof';
+import { usePages, useVersions } from '../../hooks/useProof';
 import { getVersionStatus } from '../../utils/versionStatus';
 import { commonStyles } from '../commonStyles';
 import QueryFallback from '../QueryFallback';
@@ -29,6 +29,8 @@ export default function FileOverview({
 }: FileOverviewProps): ReactElement {
   const versionsQuery = useVersions(file.id);
   const [version, selectVersion] = useSelectedVersion(versionsQuery.data);
+  // Loads the pages in parallel with the versions.
+  usePages(file.latestVersionId);
   const isShareable = file.latestVersionId !== null;
 
   if (!versionsQuery.data || !version) {

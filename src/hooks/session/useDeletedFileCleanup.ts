@@ -1,4 +1,4 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference, union } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { FILE_LIST_QUERY, FILES_PAGE_SIZE } from '../../api/files';
 import { findDeletedFileIds, listOpenedFileIds } from '../../cache/cachedFiles';
