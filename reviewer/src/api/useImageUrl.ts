@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
+import { isTransientError } from '../../../core/errors';
 import { MAX_KEYS_PER_SIGNING_REQUEST, MINUTE_MS } from '../../../core/limits';
 import { bootstrap } from './bootstrap';
 import { callOperation } from './callOperation';
@@ -28,11 +29,14 @@ const urlLoader = new DataLoader<string, string>(
 
 /** A signed URL for an image key, renewed before it expires. Undefined while loading. */
 export function useImageUrl(key: string | null): string | undefined {
-  return useQuery({
+  const { data, isFetching, isFetchedAfterMount } = useQuery({
     ...signedUrlQueryOptions,
     queryKey: ['imageUrl', key],
     queryFn: key === null ? skipToken : () => urlLoader.load(key),
     initialData: key === null ? undefined : embeddedUrls.get(key),
     initialDataUpdatedAt: pageLoadTime,
-  }).data;
+    retry: (_failureCount, error) => isTransientError(error),
+  });
+  // A cached URL that was stale at mount may have expired.
+  return isFetching && !isFetchedAfterMount ? undefined : data;
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 import type { TileAddress } from '../../../core/geometry/tileGrid';
 import { getTileId } from '../../../core/geometry/visibleTiles';
@@ -37,4 +37,8 @@ export function useTileUrl(
     queryKey: ['tileUrl', page.id, getTileId(tile)],
     queryFn: () => getTileLoader(page).load(tile),
   }).data;
+}
+
+export function useIsRenderingTiles(page: ReviewPage): boolean {
+  return useIsFetching({ queryKey: ['tileUrl', page.id] }) > 0;
 }

@@ -7,7 +7,7 @@ export function trackVisualViewport(): void {
   const { style } = document.documentElement;
 
   function updateVariables(): void {
-    const isMagnified = viewport.scale > 1;
+    const isMagnified = viewport.scale > 1.01;
     style.setProperty(
       '--visible-height',
       isMagnified ? null : `${viewport.height}px`,

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../core/errors';
 import { Button } from './Button';
-import { ErrorMessage } from './ErrorMessage';
+import { ErrorMessage, RequestError } from './ErrorMessage';
 import { Spinner } from './Spinner';
 
 /** The loading, offline or error state of a query that has no data. */
@@ -15,7 +14,7 @@ export function QueryStatus({ query }: { query: UseQueryResult }): ReactNode {
       {query.isPaused && <ErrorMessage code="offline" />}
       {query.isError && query.fetchStatus === 'idle' && (
         <>
-          <ErrorMessage code={getErrorCode(query.error)} />
+          <RequestError error={query.error} />
           <Button onClick={() => void query.refetch()}>
             {t('actions.retry')}
           </Button>

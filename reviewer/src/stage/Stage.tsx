@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReviewPage, ReviewVersion } from '../../../core/records/review';
-import {
-  filterThreads,
-  getPageThreads,
-  type Thread,
-} from '../../../core/threads/threads';
+import type { ReviewVersion } from '../../../core/records/review';
+import type { Thread } from '../../../core/threads/threads';
 import { QueryStatus } from '../components/QueryStatus';
 import { useDraftStore } from '../drafts/draftStore';
 import { DrawingLayer } from '../marks/DrawingLayer';
@@ -18,8 +14,8 @@ import { openPage, stageCameraStore, useViewStore } from '../review/viewStore';
 import { ZoomablePage } from '../zoom/ZoomablePage';
 import { ZoomControls } from '../zoom/ZoomControls';
 import { PageCaption } from './PageCaption';
+import { PageNavigation } from './PageNavigation';
 import { PageStepper } from './PageStepper';
-import { Thumbnails } from './Thumbnails';
 import './stage.css';
 
 interface StageProps {
@@ -52,11 +48,6 @@ export function Stage({ version, threads, canComment }: StageProps): ReactNode {
     if (pages[pageIndex + offset]) {
       openPage(pageIndex + offset);
     }
-  }
-
-  function renderThreadCount({ index }: ReviewPage): ReactNode {
-    const { length } = filterThreads(getPageThreads(threads, index), 'open');
-    return length > 0 && <span className="badge">{length}</span>;
   }
 
   return (
@@ -95,14 +86,7 @@ export function Stage({ version, threads, canComment }: StageProps): ReactNode {
         )}
       </div>
       <PageCaption page={page} kind={version.kind} />
-      {pages.length > 1 && (
-        <Thumbnails
-          pages={pages}
-          currentIndex={pageIndex}
-          onSelect={openPage}
-          renderBadge={renderThreadCount}
-        />
-      )}
+      {pages.length > 1 && <PageNavigation pages={pages} threads={threads} />}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { MARK_KINDS } from '../../../core/drafts/draft';
 import type { MarkKind } from '../../../core/records/feedback';
 import { IconButton } from '../components/Button';
+import { CountBadge } from '../components/CountBadge';
 import { dispatchDraft, useDraftStore } from '../drafts/draftStore';
 import { updateView, useViewStore } from '../review/viewStore';
 import { closePanel, openPanel, PANEL_BUTTON_ID } from '../threads/panelFocus';
@@ -93,7 +94,7 @@ export function Toolbar({ canComment, threadCount }: ToolbarProps): ReactNode {
         aria-expanded={isPanelOpen}
         onClick={isPanelOpen ? closePanel : openPanel}
       >
-        {threadCount > 0 && <span className="badge">{threadCount}</span>}
+        <CountBadge count={threadCount} />
       </IconButton>
     </div>
   );

@@ -173,6 +173,10 @@
   font-weight: 600;
 }
 
+.badge::after {
+  content: attr(data-count);
+}
+
 .swatch {
   flex: none;
   width: 18px;

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewPage } from '../../../core/records/review';
 import { useImageUrl } from '../api/useImageUrl';
+import { useIsRenderingTiles } from '../api/useTileUrl';
 import { Button } from '../components/Button';
 import { Spinner } from '../components/Spinner';
 import { markPageOpened } from '../review/openedPages';
@@ -23,6 +24,7 @@ export function PageFrame({ page, children }: PageFrameProps): ReactNode {
   const frameRef = useRef<HTMLDivElement>(null);
   const thumbnail = useImageLoad(useImageUrl(page.thumbnailKey));
   const image = useImageLoad(useImageUrl(page.imageKey));
+  const isRenderingTiles = useIsRenderingTiles(page);
 
   useLayoutEffect(() => {
     const applyFrame = (): void => {
@@ -48,7 +50,7 @@ export function PageFrame({ page, children }: PageFrameProps): ReactNode {
         {children}
       </div>
       {image.status === 'loaded' && <PagePreloader page={page} />}
-      {image.status === 'loading' && (
+      {(image.status === 'loading' || isRenderingTiles) && (
         <div className="page-loading">
           <Spinner label={t('loading')} />
         </div>
