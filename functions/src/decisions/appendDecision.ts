@@ -51,16 +51,27 @@ function requireDecidableDigest(context: VersionContext): string {
   return version.sha256;
 }
 
+// Neither query joins the transaction: its lock on the version already guards
+// the log, and a range lock on the comments would block every commenter.
+
+async function readLog(
+  firestore: Firestore,
+  versionId: string,
+): Promise<Decision[]> {
+  const snapshot = await getCollection(firestore, 'decisions')
+    .where('versionId', '==', versionId)
+    .get();
+  return getRecords(snapshot);
+}
+
 async function readOpenThreadIds(
   firestore: Firestore,
-  transaction: Transaction,
   versionId: string,
 ): Promise<string[]> {
-  const snapshot = await transaction.get(
-    getCollection(firestore, 'comments')
-      .where('versionId', '==', versionId)
-      .where('resolved', '==', false),
-  );
+  const snapshot = await getCollection(firestore, 'comments')
+    .where('versionId', '==', versionId)
+    .where('resolved', '==', false)
+    .get();
   return [...new Set(getRecords(snapshot).map(comment => comment.threadId))];
 }
 
@@ -118,15 +129,10 @@ export async function appendDecision(
       caller,
       versionId,
     );
-    const log = getRecords(
-      await transaction.get(
-        getCollection(firestore, 'decisions').where(
-          'versionId',
-          '==',
-          versionId,
-        ),
-      ),
-    );
+    const [log, openThreadIds] = await Promise.all([
+      readLog(firestore, versionId),
+      readOpenThreadIds(firestore, versionId),
+    ]);
     const existingEntry = log.find(entry => entry.id === id);
     if (existingEntry) {
       return {
@@ -159,7 +165,7 @@ export async function appendDecision(
         subjectName: subject.subjectName,
       }),
       openedPageIndexes: request.openedPageIndexes,
-      openThreadIds: await readOpenThreadIds(firestore, transaction, versionId),
+      openThreadIds,
       createdAt: getCurrentTime(),
     };
     const appended = { entry, earlierEntries: log };
