@@ -99,7 +99,7 @@ export default defineConfig(
   ),
   restrictImports(
     ['App.tsx', 'src/**'],
-    [...outsideApp, 'device', 'src/device'],
+    [...outsideApp, '(?<=\\.\\./)device', 'src/device'],
     NATIVE_ONLY_LIBRARIES,
   ),
   restrictImports(['index.js', 'src/device/**'], outsideApp),

@@ -1,12 +1,6 @@
 const TEST_TIMEOUT_MS = 60_000;
 
 // Packages published only as ES modules or as untranspiled source.
-const NODE_PACKAGES_TO_TRANSFORM = [
-  'get-port',
-  'nodemailer',
-  'p-limit',
-  'yocto-queue',
-];
 const APP_PACKAGES_TO_TRANSFORM = [
   '@?react-native[^/]*',
   '@dr.pogodin',
@@ -26,7 +20,8 @@ function createNodeProject(name) {
     testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
     modulePathIgnorePatterns: ['<rootDir>/(.cache|dist)/'],
     transform: { '\\.m?[jt]sx?$': '@swc/jest' },
-    transformIgnorePatterns: ignoreAllExcept(NODE_PACKAGES_TO_TRANSFORM),
+    // A global lookup in Jest's sandbox slows the pixel loops about 30-fold.
+    sandboxInjectedGlobals: ['Math'],
   };
 }
 

@@ -1,4 +1,3 @@
-import { createClientId } from '../../core/clientId';
 import { DAY_MS } from '../../core/limits';
 import type {
   CompletedUpload,
@@ -6,6 +5,7 @@ import type {
 } from '../../core/operations/files';
 import { createLocalReceipt } from '../billing/localReceipt';
 import type { OwnerClient } from './types';
+import { stageUpload } from './uploadSteps';
 
 /** Reserves, sends and completes an upload. Rendering has not finished when it resolves. */
 export async function submitUpload(
@@ -14,23 +14,8 @@ export async function submitUpload(
   target: UploadTarget,
   originalName: string = 'artwork',
 ): Promise<CompletedUpload> {
-  const { uploadId, uploadUrl, headers } = await owner.call('reserveUpload', {
-    clientId: createClientId(),
-    target,
-    originalName,
-    sizeBytes: bytes.length,
-  });
-  const response = await fetch(uploadUrl, {
-    method: 'PUT',
-    headers,
-    body: new Uint8Array(bytes),
-  });
-  if (!response.ok) {
-    throw new Error(
-      `PUT of upload ${uploadId} returned HTTP ${response.status}`,
-    );
-  }
-  return owner.call('completeUpload', { uploadId });
+  const upload = await stageUpload(owner, bytes, { target, originalName });
+  return owner.call('completeUpload', upload);
 }
 
 /** Buys the pro plan from the local store. */
