@@ -117,6 +117,15 @@ test.each([
     ),
 );
 
+test('the euro sign and accented letters appear in a standard font', () =>
+  expectDistinctGlyphs('\x80\x8e\x9c', letter =>
+    renderGlyph(toHex(letter).slice(2), () => ({
+      Subtype: 'Type1',
+      BaseFont: 'Helvetica',
+      Encoding: 'WinAnsiEncoding',
+    })),
+  ));
+
 test('a bold font gets a bold substitute', async () => {
   const regular = await renderSimpleFont('TrueType', 'Calibri', 'Ж');
   const bold = await renderSimpleFont('TrueType', 'Calibri-Bold', 'Ж');

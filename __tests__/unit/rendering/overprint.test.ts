@@ -6,8 +6,11 @@ import {
   describeSpotInk,
   FILL_PAGE,
 } from '../../../dev/fixtures/contentPdf';
+import { BATCH_CONTENT_BYTES } from '../../../functions/src/rendering/preflight/preflightPages';
 import {
   CYAN_INK,
+  decodeImage,
+  getColor,
   expectColor,
   MAGENTA_INK,
   setUpRenderer,
@@ -130,6 +133,23 @@ test.each([
     expect(page.printFacts.hasOverprint).toBe(expected);
   },
 );
+
+test('previews overprint on every page of a PDF that is prepared in batches', async () => {
+  const padding = ' '.repeat(BATCH_CONTENT_BYTES / 2);
+  const document = await PDFDocument.load(
+    await createCyanPdf(`${padding} /On gs ${WHITE_BOX}`),
+  );
+  for (const copy of await document.copyPages(document, [0, 0, 0, 0])) {
+    document.addPage(copy);
+  }
+
+  const pages = await renderPages(await document.save());
+
+  expect(pages).toHaveLength(5);
+  for (const { thumbnail } of pages) {
+    expectColor(getColor(await decodeImage(thumbnail)), CYAN_INK);
+  }
+});
 
 async function encryptPdf(pdf: Buffer) {
   const document = await PDFDocument.load(pdf);

@@ -3,7 +3,7 @@ import type { FileKind } from '../../../core/records/proofs';
 import { joinBands, splitIntoBands } from './bands';
 import { getPdfPageDimensions } from './pageDimensions';
 import { getFullViewport, type PageSource, type Viewport } from './pageSource';
-import type { PreparedPdf } from './tasks/preparePdf';
+import { preparePages, type PreparedPages } from './preparedPages';
 import type { RegionRequest, RenderedRegion } from './tasks/renderPdfRegion';
 import type { WorkerPool } from './workerPool';
 
@@ -17,7 +17,8 @@ export async function openPdfSource(
 ): Promise<PageSource> {
   const fileHandle = await open(inputPath);
   try {
-    const pdf = await pool.runTask('preparePdf', {
+    const pdf = await preparePages(pool, {
+      inputPath,
       descriptor: fileHandle.fd,
       kind,
     });
@@ -30,10 +31,12 @@ export async function openPdfSource(
 
 function createPdfSource(
   pool: WorkerPool,
-  { kind, file, pages }: PreparedPdf,
+  { kind, geometries, getPage }: PreparedPages,
   fileHandle: FileHandle,
 ): PageSource {
-  const dimensions = pages.map(page => getPdfPageDimensions(page.physicalSize));
+  const dimensions = geometries.map(page =>
+    getPdfPageDimensions(page.physicalSize),
+  );
   const runningTasks = new Set<Promise<RenderedRegion>>();
   let isClosed = false;
 
@@ -53,7 +56,8 @@ function createPdfSource(
     concurrentPageCount: number,
     shouldMeasureImages: boolean,
   ): Promise<RenderedRegion> {
-    const { imagePixelCount, physicalSize } = pages[pageIndex];
+    const { file, imagePixelCount } = await getPage(pageIndex);
+    const { physicalSize } = geometries[pageIndex];
     const bands = splitIntoBands(
       region,
       imagePixelCount > MAX_BANDED_IMAGE_PIXELS
@@ -84,11 +88,12 @@ function createPdfSource(
     // One page is encoded and stored while its worker draws the next.
     pageConcurrency: 2 * pool.workerCount,
     async renderPage(pageIndex) {
-      const { facts, trimSize, bleedPt, imagePixelCount } = pages[pageIndex];
+      const { facts, imagePixelCount } = await getPage(pageIndex);
+      const { trimSize, bleedPt } = geometries[pageIndex];
       const { raster, lowResolutionImages } = await renderBands(
         pageIndex,
         getFullViewport(dimensions[pageIndex]),
-        pages.length,
+        geometries.length,
         imagePixelCount > 0,
       );
       return {

@@ -39,6 +39,7 @@ export interface PageScan extends InkUsage {
   outputIntent: PDFRef | null;
   fonts: Set<OptionalObject>;
   imagePixelCount: number;
+  contentBytes: number;
   /** Edited copies of forms and patterns by inherited state; null where none is needed. */
   streamCopies: Map<PDFRawStream, Map<string, PDFRef | null>>;
 }
@@ -63,6 +64,7 @@ export class ContentScanner {
   /** Returns null when the stream needs no edits. */
   scanContent(): EditedContent | null {
     const { editor, page } = this;
+    page.contentBytes += this.content.length;
     forEachOperation(this.content, operation => {
       const replacement = this.scanOperation(operation);
       if (replacement !== null) {

@@ -6,7 +6,7 @@ import {
   type Container,
   type EditablePdf,
 } from './editablePdf';
-import { getEntry, toElements, toName, toNumber } from './pdfObjects';
+import { getEntry, toElements, toNumber } from './pdfObjects';
 
 // A PDF/X file names the press profile for its DeviceCMYK colors as its output
 // intent. PDFium ignores that, so those colors are tagged with the profile.

@@ -1,18 +1,16 @@
 import { PDFDict, PDFName, type PDFRef } from '@cantoo/pdf-lib';
+import { sumBy } from 'es-toolkit/math';
+import { MEGABYTE } from '../../../../core/limits';
 import type { PrintFacts } from '../../../../core/records/printFacts';
 import { isSpotInk } from './colorSpaces';
 import { ContentScanner, type PageScan } from './contentScanner';
 import { parseEditablePdf, type EditablePdf } from './editablePdf';
 import { hasFormFields, removeStaleAppearances } from './formFields';
 import { applyOutputIntent } from './outputIntent';
-import {
-  getEntry,
-  getInheritedEntry,
-  toElements,
-  type OptionalObject,
-} from './pdfObjects';
+import { getEntry, getInheritedEntry, toElements } from './pdfObjects';
 import { getUnembeddedFontName, substituteFonts } from './unembeddedFonts';
 
+export const BATCH_CONTENT_BYTES = 8 * MEGABYTE;
 // These bound the size of the stored page record.
 const MAX_REPORTED_NAMES = 100;
 const MAX_NAME_LENGTH = 127;
@@ -23,6 +21,7 @@ export interface PageContent {
     'unembeddedFonts' | 'spotInks' | 'hasOverprint' | 'usesCmyk'
   >;
   imagePixelCount: number;
+  contentBytes: number;
 }
 
 export interface Preflight {
@@ -33,6 +32,7 @@ export interface Preflight {
   update: Uint8Array;
 }
 
+/** Stops once it has scanned BATCH_CONTENT_BYTES, so `pages` may cover only the first of those requested. */
 export async function preflightPages(
   bytes: Buffer,
   pageObjectNumbers: number[],
@@ -47,9 +47,13 @@ export async function preflightPages(
     refs.get(objectNumber),
   );
   const outputIntent = applyOutputIntent(pdf);
-  const pages = pageRefs.map(pageRef =>
-    preflightPage(pdf, pageRef, outputIntent),
-  );
+  const pages: PageContent[] = [];
+  while (
+    pages.length < pageRefs.length &&
+    sumBy(pages, page => page.contentBytes) < BATCH_CONTENT_BYTES
+  ) {
+    pages.push(preflightPage(pdf, pageRefs[pages.length], outputIntent));
+  }
   removeStaleAppearances(pdf);
   // Typed form values can be in any script.
   const needsFallbackFonts = substituteFonts(pdf) || hasFormFields(pdf);
@@ -86,6 +90,7 @@ function preflightPage(
     hasOverprint: false,
     fonts: new Set(),
     imagePixelCount: 0,
+    contentBytes: 0,
     streamCopies: new Map(),
   };
   const edited = new ContentScanner(
@@ -111,6 +116,7 @@ function preflightPage(
   const inks = [...scan.inks];
   return {
     imagePixelCount: scan.imagePixelCount,
+    contentBytes: scan.contentBytes,
     facts: {
       unembeddedFonts: toNameList(
         [...scan.fonts].flatMap(font => getUnembeddedFontName(font) ?? []),

@@ -16,6 +16,9 @@ const SYMBOLIC_FLAG = 1 << 2;
 const NONSYMBOLIC_FLAG = 1 << 5;
 // PDFium infers the encoding of symbol fonts and legacy CJK fonts from their names.
 const SIGNIFICANT_NAME = /^symbol|dingbats|wingdings|webdings|[^ -~]/i;
+// PDFium has these built in, for the standard encodings.
+const STANDARD_NAME =
+  /^(Helvetica|Times|Courier)([-,](Roman|Bold|Italic|Oblique)+)?$/;
 
 /** The name of a font whose glyphs the file omits; null for any other object. */
 export function getUnembeddedFontName(font: OptionalObject): string | null {
@@ -54,11 +57,15 @@ function substituteFont(font: PDFDict, fontName: string): boolean {
   if (SIGNIFICANT_NAME.test(fontName)) {
     return true;
   }
+  const descendant = getDescendantFont(font);
+  const hasGlyphNames = getEntry(font, 'Encoding', 'Differences') !== undefined;
+  if (STANDARD_NAME.test(fontName) && !descendant && !hasGlyphNames) {
+    return false;
+  }
+
   const flags = toNumber(getEntry(getDescriptor(font), 'Flags')) ?? 0;
   const alias = PDFName.of(selectSubstituteAlias(fontName, flags));
   font.set(PDFName.of('BaseFont'), alias);
-
-  const descendant = getDescendantFont(font);
   if (descendant instanceof PDFDict) {
     const renamed = descendant.clone();
     renamed.set(PDFName.of('BaseFont'), alias);
@@ -67,7 +74,6 @@ function substituteFont(font: PDFDict, fontName: string): boolean {
     font.set(PDFName.of('DescendantFonts'), font.context.obj([renamed]));
     return true;
   }
-  const hasGlyphNames = getEntry(font, 'Encoding', 'Differences') !== undefined;
   if (hasGlyphNames) {
     enableGlyphFallback(font, flags);
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { range } from 'es-toolkit/math';
 import { AppError } from '../../../../core/errors';
 import type { FileKind } from '../../../../core/records/proofs';
 import { assertPageCount } from '../pageDimensions';
@@ -18,20 +19,25 @@ import {
   type Preflight,
 } from '../preflight/preflightPages';
 
-interface PrepareRequest {
+export interface PrepareRequest {
+  inputPath: string;
   descriptor: number;
   kind: FileKind;
+  firstPageIndex: number;
 }
 
 export interface PreparedPdf {
   kind: FileKind;
+  /** Of every page. */
+  geometries: PageGeometry[];
+  /** Of one or more pages from `firstPageIndex`. Only these may be drawn from `file`. */
+  contents: PageContent[];
   file: PdfFile;
-  pages: (PageGeometry & PageContent)[];
 }
 
 /** Runs the checks that can refuse a PDF, and reads all that precedes drawing. */
 export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
-  const bytes = readFileSync(request.descriptor);
+  const bytes = readFileSync(request.inputPath);
   assertComplete(bytes);
   const original: PdfFile = {
     id: randomUUID(),
@@ -44,13 +50,14 @@ export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
     const document = getDocument(pdfium, original);
     const pageCount = pdfium.fn.FPDF_GetPageCount(document.documentHandle);
     assertPageCount(pageCount);
-    const geometries = Array.from({ length: pageCount }, (_, pageIndex) =>
+    const pageIndexes = range(pageCount);
+    const geometries = pageIndexes.map(pageIndex =>
       readPageGeometry(document, pageIndex),
     );
     const { preflight, normalizedCopy } = await runPreflight(
       document,
       bytes,
-      pageCount,
+      pageIndexes.slice(request.firstPageIndex),
     );
     const kind = preflight.isIllustratorFile ? 'ai' : request.kind;
     if (kind === 'ai' && hasOnlyIllustratorNotice(document)) {
@@ -63,10 +70,8 @@ export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
       normalizedCopy !== null && preflight.update.length > 0;
     return {
       kind,
-      pages: geometries.map((geometry, pageIndex) => ({
-        ...geometry,
-        ...preflight.pages[pageIndex],
-      })),
+      geometries,
+      contents: preflight.pages,
       file: {
         id: randomUUID(),
         descriptor: original.descriptor,
@@ -84,7 +89,10 @@ export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
 
 /** PDFium would rebuild a truncated file and draw whatever is left of its pages. */
 function assertComplete(bytes: Buffer): void {
-  const trailerOffset = bytes.lastIndexOf('startxref');
+  const trailerOffset = Math.max(
+    bytes.lastIndexOf('startxref'),
+    bytes.lastIndexOf('%%EOF'),
+  );
   if (trailerOffset < 0 || bytes.includes(' obj', trailerOffset)) {
     throw new AppError('unreadable', 'The PDF ends before its last trailer');
   }
@@ -94,10 +102,10 @@ function assertComplete(bytes: Buffer): void {
 async function runPreflight(
   document: PdfiumDocument,
   bytes: Buffer,
-  pageCount: number,
+  pageIndexes: number[],
 ): Promise<{ preflight: Preflight; normalizedCopy: Buffer | null }> {
   const { fn, documentHandle } = document;
-  const objectNumbers = Array.from({ length: pageCount }, (_, pageIndex) =>
+  const objectNumbers = pageIndexes.map(pageIndex =>
     fn.EPDFDoc_GetPageObjectNumberByIndex(documentHandle, pageIndex),
   );
   const canAppendUpdate =
