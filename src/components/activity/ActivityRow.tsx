@@ -5,7 +5,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Reply from 'lucide-react-native/icons/reply';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../core/i18n/format';
@@ -34,10 +34,7 @@ interface ActivityRowProps {
   isUnread: boolean;
 }
 
-export default function ActivityRow({
-  item,
-  isUnread,
-}: ActivityRowProps): ReactElement {
+function ActivityRow({ item, isUnread }: ActivityRowProps): ReactElement {
   const { t, i18n } = useTranslation('viewer');
   const navigation = useNavigation();
   const { Icon, color } = ACTION_ICONS[item.action];
@@ -80,6 +77,8 @@ export default function ActivityRow({
     </Touchable>
   );
 }
+
+export default memo(ActivityRow);
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: spacing.xs },

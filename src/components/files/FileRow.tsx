@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/i18n/format';
@@ -17,7 +17,7 @@ interface FileRowProps {
   file: ProofFile;
 }
 
-export default function FileRow({ file }: FileRowProps): ReactElement {
+function FileRow({ file }: FileRowProps): ReactElement {
   const { t, i18n } = useTranslation('app');
   const navigation = useNavigation();
   const versionCount =
@@ -44,6 +44,8 @@ export default function FileRow({ file }: FileRowProps): ReactElement {
     </Touchable>
   );
 }
+
+export default memo(FileRow);
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', gap: spacing.lg },
