@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Image, type AppStateStatus } from 'react-native';
 import { RECORD_CACHE_STORAGE_KEY } from '../../../src/cache/persistence';
-import { createKeyValueStorage } from '../support/inMemoryDevice';
+import type { CachedFile } from '../../../src/services/device';
 import {
   buildAnnotation,
   buildComment,
@@ -20,6 +20,8 @@ import {
 } from '../support/renderApp';
 
 let services: TestServices;
+let storedRecords: string;
+let storedImage: CachedFile;
 
 async function readStoredRecords() {
   return (
@@ -37,37 +39,55 @@ function setAppState(appState: AppStateStatus) {
   act(() => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
-// Every test starts after a session in which the owner opened "Coffee box".
-beforeEach(async () => {
-  services = createTestServices({
+function createServicesWithFiles() {
+  const proof = buildProof();
+  const unopenedFile = buildFile({
+    id: createTestId(1000),
+    name: 'Unopened poster',
+  });
+  return createTestServices({
     records: {
-      ...buildProof(),
+      ...proof,
+      files: [...proof.files, unopenedFile],
       comments: [buildComment()],
       annotations: [buildAnnotation()],
     },
   });
-  services.backend.putRecords({
-    files: [buildFile({ id: createTestId(1000), name: 'Unopened poster' })],
-  });
+}
+
+// Every test starts from what one session stored after opening "Coffee box".
+beforeAll(async () => {
+  services = createServicesWithFiles();
   renderApp(services, `files/${FILE_ID}`);
   await waitFor(async () => {
-    expect(await readStoredRecords()).toContain('Logo too small');
-    expect(await readStoredRecords()).toContain('page-0.jpg');
-    expect(await services.imageDirectory.listFiles()).toHaveLength(1);
+    storedRecords = await readStoredRecords();
+    [storedImage] = await services.imageDirectory.listFiles();
+    expect(storedRecords).toContain('Logo too small');
+    expect(storedRecords).toContain('"annotations"');
+    expect(storedRecords).toContain('page-0.jpg');
+    expect(storedImage).toBeDefined();
   });
   screen.unmount();
 });
 
+beforeEach(async () => {
+  services = createServicesWithFiles();
+  await services.keyValueStorage.setItem(
+    RECORD_CACHE_STORAGE_KEY,
+    storedRecords,
+  );
+  await services.imageDirectory.downloadFile(storedImage.name, storedImage.uri);
+});
+
 describe('a cold start without a connection', () => {
   test('opens a viewed page from its cached file', async () => {
-    const [cachedFile] = await services.imageDirectory.listFiles();
     restartOffline();
 
     await pressButton('Coffee box');
 
     await waitFor(() =>
       expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
-        uri: cachedFile.uri,
+        uri: storedImage.uri,
       }),
     );
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
@@ -112,12 +132,11 @@ describe('a cold start without a connection', () => {
   });
 
   test('discards a cache of another format version', async () => {
-    const storedCache = JSON.parse(await readStoredRecords());
+    const storedCache = JSON.parse(storedRecords);
     const outdatedCache = JSON.stringify({
       ...storedCache,
       buster: 'outdated',
     });
-    services.keyValueStorage = createKeyValueStorage();
     await services.keyValueStorage.setItem(
       RECORD_CACHE_STORAGE_KEY,
       outdatedCache,
@@ -161,8 +180,7 @@ describe('reloading', () => {
   test('downloads an image again after the system purged it', async () => {
     renderApp(services, `files/${FILE_ID}`);
     const image = await waitFor(() => screen.UNSAFE_getByType(Image));
-    const [cachedFile] = await services.imageDirectory.listFiles();
-    await services.imageDirectory.deleteFile(cachedFile.name);
+    await services.imageDirectory.deleteFile(storedImage.name);
 
     fireEvent(image, 'error');
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   createTestServices,
   findButton,
@@ -91,6 +92,23 @@ test.each([
     expect(requestCode).toHaveBeenCalledTimes(2);
   },
 );
+
+test('the hardware back button returns from the code to the address', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await submitEmail();
+  await screen.findByLabelText('Code');
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  act(() =>
+    expect(handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(
+      true,
+    ),
+  );
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+    'owner@example.com',
+  );
+});
 
 test('starts in the first supported device language', async () => {
   renderApp({ ...services, languageTags: ['nl-BE', 'de-AT'] });
