@@ -2,12 +2,17 @@ import * as z from 'zod';
 import { SIGN_IN_CODE_LENGTH } from '../limits';
 import { localeSchema } from './fields';
 
+// zod's default pattern refuses `r&d@…` and internationalized domains.
+const EMAIL_PATTERN =
+  /^[\w#$&'*+/=?^`{|}~-]+(\.[\w#$&'*+/=?^`{|}~-]+)*@([\p{L}\d][\p{L}\d-]*\.)+\p{L}[\p{L}\d-]+$/u;
+
 export const emailSchema = z
   .string()
+  .normalize('NFKC')
   .trim()
   .toLowerCase()
   .max(254, 'email-invalid')
-  .pipe(z.email('email-invalid'));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: 'email-invalid' }));
 
 export const signInCodeSchema = z
   .string()
