@@ -30,6 +30,14 @@ test('retries a request that returns status 503', async () => {
   expect(String(await store.getObject('key'))).toBe('content');
 });
 
+test('repeats a request whose connection was reset', async () => {
+  let requestCount = 0;
+  const store = await startStore((request, response) =>
+    ++requestCount === 1 ? request.socket.destroy() : response.end('content'),
+  );
+  expect(String(await store.getObject('key'))).toBe('content');
+});
+
 test('rejects a copy that reports an error under status 200', async () => {
   const store = await startStore((_request, response) =>
     response.end('<Error><Code>InternalError</Code></Error>'),

@@ -1,4 +1,5 @@
 import { AwsClient } from 'aws4fetch';
+import { retry } from 'es-toolkit';
 import { AppError } from '../../../core/errors';
 import { MINUTE_MS, SECOND_MS } from '../../../core/limits';
 import type { EpochMillis } from '../../../core/records/base';
@@ -7,6 +8,8 @@ import type { EpochMillis } from '../../../core/records/base';
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 /** For 429 and 5xx responses. The library's default of 10 waits up to 51 s. */
 const MAX_RETRIES = 4;
+/** For connection errors, which the library does not retry. Every request is idempotent. */
+const MAX_RECONNECTS = 2;
 
 export interface S3Config {
   /** Path style (`https://host/bucket`) or virtual-hosted (`https://bucket.host`). */
@@ -65,12 +68,20 @@ export function createS3Client({
     getCopySource: key => `/${bucketName}/${encodeKey(key)}`,
 
     async sendRequest({ method, key, query, headers, body }) {
-      const response = await aws.fetch(buildUrl(key, query), {
+      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+      const options = {
         method,
         headers,
+        signal,
         body: body as Uint8Array<ArrayBuffer> | undefined,
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-      });
+      };
+      const response = await retry(
+        () => aws.fetch(buildUrl(key, query), options),
+        {
+          retries: MAX_RECONNECTS,
+          signal,
+        },
+      );
       if (response.ok) {
         return response;
       }
