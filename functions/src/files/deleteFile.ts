@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { ParsedInput } from '../../../core/operations';
 import { getCollection, getRecords } from '../database/collections';
 import type { OwnerCaller } from '../operations/callers';
@@ -22,10 +23,7 @@ export async function deleteFile(
         getCollection(firestore, 'uploads').where('targetFileId', '==', fileId),
       ),
     ]);
-    const freedBytes = getRecords(versions).reduce(
-      (sum, version) => sum + getCountedBytes(version),
-      0,
-    );
+    const freedBytes = sumBy(getRecords(versions), getCountedBytes);
     removeFile(services, transaction, file, freedBytes);
     for (const upload of uploads.docs) {
       transaction.delete(upload.ref);

@@ -25,6 +25,7 @@ export async function removeUnfinishedVersion(
   const freedBytes = getCountedBytes(version);
 
   transaction.delete(versions.doc(version.id));
+  transaction.delete(getCollection(firestore, 'uploads').doc(version.uploadId));
   if (!latestVersion) {
     removeFile(services, transaction, file, freedBytes);
     return;

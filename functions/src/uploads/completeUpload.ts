@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../core/errors';
 import { getVersionQuotaRequest } from '../../../core/fileUsage';
+import { DAY_MS } from '../../../core/limits';
 import type { ParsedInput } from '../../../core/operations';
 import type { CompletedUpload } from '../../../core/operations/files';
 import type { Upload } from '../../../core/records/proofs';
@@ -14,6 +15,9 @@ import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
 import { getStagingKey } from '../storage/objectKeys';
 import { insertVersion } from './insertVersion';
+
+/** How long a repeated request is recognized. */
+const COMPLETED_UPLOAD_TTL_MS = DAY_MS;
 
 /** Repeats the reservation's checks: the plan or the file may have changed since. */
 async function startProcessing(
@@ -83,7 +87,10 @@ export async function completeUpload(
         );
       }
       await startProcessing(services, transaction, caller, upload);
-      transaction.update(reference, { state: 'completed' });
+      transaction.update(reference, {
+        state: 'completed',
+        expiresAt: getCurrentTime() + COMPLETED_UPLOAD_TTL_MS,
+      });
     }
     return {
       uploadId,
