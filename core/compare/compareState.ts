@@ -31,6 +31,13 @@ export function createCompareState<Version extends ComparedVersion>(
   return { pair, mode: 'highlight', position: createPagePosition(0) };
 }
 
+/** The panes change size with the mode, so a selected region needs zooming to again. */
+function refocusRegion(position: ComparePosition): ComparePosition {
+  return position.regionIndex === null
+    ? position
+    : { ...position, focusRect: { ...position.focusRect } };
+}
+
 function showPage<Version extends ComparedVersion>(
   state: CompareState<Version>,
   pageIndex: number,
@@ -52,7 +59,11 @@ export function reduceCompareState<Version extends ComparedVersion>(
       return showPage({ ...state, pair }, state.position.pageIndex);
     }
     case 'set-mode':
-      return { ...state, mode: action.mode };
+      return {
+        ...state,
+        mode: action.mode,
+        position: refocusRegion(state.position),
+      };
     case 'show-page':
       return showPage(state, action.pageIndex);
     case 'show-change':

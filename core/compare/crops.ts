@@ -1,7 +1,7 @@
 import { clamp, FULL_PAGE_RECT, getRectCenter } from '../geometry/coordinates';
 import type { Rect, Size } from '../geometry/types';
 import type { MarkedThread } from '../threads/threads';
-import { normalizeRect } from './rects';
+import { getOutlineRect, normalizeRect } from './rects';
 
 export const CROP_ASPECT_RATIO = 4 / 3;
 /** As a fraction of the page's long edge: a few words of body text. */
@@ -47,11 +47,11 @@ function getCropRect(target: Rect, { width, height }: Size): Rect {
   return { x: getCropStart(center.x, w), y: getCropStart(center.y, h), w, h };
 }
 
-/** Crops the same artwork from both pages. `target` and `outlines` are normalized to B. */
+/** Crops the same artwork from both pages. `target` and `regions` are normalized to B. */
 export function buildCropPair<Page extends Size>(
   { pageA, pageB, boundsOfA }: AlignedPages<Page>,
   target: Rect,
-  outlines: Rect[],
+  regions: Rect[],
   thread: MarkedThread | null = null,
 ): CropPair<Page> {
   const referencePage = pageB ?? pageA;
@@ -67,7 +67,14 @@ export function buildCropPair<Page extends Size>(
           outlines: [],
         }
       : null,
-    versionB: pageB ? { page: pageB, rect, thread: null, outlines } : null,
+    versionB: pageB
+      ? {
+          page: pageB,
+          rect,
+          thread: null,
+          outlines: regions.map(region => getOutlineRect(region, pageB)),
+        }
+      : null,
   };
 }
 

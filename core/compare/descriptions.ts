@@ -7,7 +7,6 @@ import type {
   PageResize,
   PageShift,
 } from '../records/comparisons';
-import type { CompareState } from './compareState';
 import { getDisplayStatus } from './displayStatus';
 import type { UnrequestedChange } from './fixCheck';
 import type { VersionPair } from './versionPair';

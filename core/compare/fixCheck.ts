@@ -8,7 +8,7 @@ import { colors } from '../theme';
 import type { Thread } from '../threads/threads';
 import type { Comparisons } from './comparisonQuery';
 import { buildCropPair, type AlignedPages, type CropPair } from './crops';
-import { doRectsIntersect, expandRect } from './rects';
+import { doRectsIntersect, expandOnPage } from './rects';
 
 /** How far from a mark a change still counts as at its spot, as a fraction of the page's long edge. */
 const SPOT_MARGINS: Record<MarkKind, number> = {
@@ -67,13 +67,12 @@ function alignPages<Page>(
 }
 
 /** An arrow refers to what its head points at, not to what its shaft crosses. */
-function getMarkedSpot(mark: Mark, { width, height }: Size): Rect {
+function getMarkedSpot(mark: Mark, page: Size): Rect {
   const bounds =
     mark.kind === 'arrow'
       ? { x: mark.geometry.x2, y: mark.geometry.y2, w: 0, h: 0 }
       : getMarkBounds(mark);
-  const marginPx = SPOT_MARGINS[mark.kind] * Math.max(width, height);
-  return expandRect(bounds, marginPx / width, marginPx / height);
+  return expandOnPage(bounds, page, SPOT_MARGINS[mark.kind]);
 }
 
 function checkRequest<Page extends Size>(

@@ -1,8 +1,8 @@
 import { FULL_PAGE_RECT } from '../geometry/coordinates';
-import type { Rect } from '../geometry/types';
+import type { Rect, Size } from '../geometry/types';
 import type { PageComparison } from '../records/comparisons';
 import type { CompareMode, CompareState } from './compareState';
-import { normalizeRect } from './rects';
+import { getOutlineRect, normalizeRect } from './rects';
 
 export const MASK_OPACITY = 0.55;
 
@@ -24,7 +24,7 @@ export interface PaneContent<Page> {
 
 export type Panes<Page> = Record<'paneA' | 'paneB', PaneContent<Page>>;
 
-export function buildPanes<Page>(
+export function buildPanes<Page extends Size>(
   { pair, mode, position }: CompareState,
   pagesA: readonly Page[],
   pagesB: readonly Page[],
@@ -35,23 +35,34 @@ export function buildPanes<Page>(
     boundsOfA = FULL_PAGE_RECT,
     maskKey = null,
   } = comparison ?? {};
-  const numberRegions = (pageBounds: Rect): NumberedRegion[] =>
-    regions.map((region, index) => ({
-      rect: normalizeRect(region, pageBounds),
-      number: index + 1,
-      isSelected: index === position.regionIndex,
-    }));
-  return {
-    paneA: {
-      versionNumber: pair.versionA.number,
-      page: pagesA[position.pageIndex],
-      regions: numberRegions(boundsOfA),
+
+  function buildPane(
+    versionNumber: number,
+    page: Page | undefined,
+    bounds: Rect,
+  ): PaneContent<Page> {
+    const outlines = page
+      ? regions.map(region =>
+          getOutlineRect(normalizeRect(region, bounds), page),
+        )
+      : [];
+    return {
+      versionNumber,
+      page,
+      regions: outlines.map((rect, index) => ({
+        rect,
+        number: index + 1,
+        isSelected: index === position.regionIndex,
+      })),
       maskKey: null,
-    },
+    };
+  }
+
+  const { pageIndex } = position;
+  return {
+    paneA: buildPane(pair.versionA.number, pagesA[pageIndex], boundsOfA),
     paneB: {
-      versionNumber: pair.versionB.number,
-      page: pagesB[position.pageIndex],
-      regions: numberRegions(FULL_PAGE_RECT),
+      ...buildPane(pair.versionB.number, pagesB[pageIndex], FULL_PAGE_RECT),
       maskKey: mode === 'highlight' ? maskKey : null,
     },
   };

@@ -1,4 +1,7 @@
-import type { Rect } from '../geometry/types';
+import type { Rect, Size } from '../geometry/types';
+
+/** As a fraction of the page's long edge: about the height of body text. */
+const OUTLINE_MARGIN = 0.009;
 
 type PercentBox = Record<'left' | 'top' | 'width' | 'height', `${number}%`>;
 
@@ -28,6 +31,21 @@ export function expandRect(rect: Rect, marginX: number, marginY: number): Rect {
     w: rect.w + 2 * marginX,
     h: rect.h + 2 * marginY,
   };
+}
+
+/** `margin` is a fraction of the page's long edge, and is equal on both axes. */
+export function expandOnPage(
+  rect: Rect,
+  { width, height }: Size,
+  margin: number,
+): Rect {
+  const marginPx = margin * Math.max(width, height);
+  return expandRect(rect, marginPx / width, marginPx / height);
+}
+
+/** Leaves room around a change, so that the outline of a comma does not cross the comma. */
+export function getOutlineRect(region: Rect, page: Size): Rect {
+  return expandOnPage(region, page, OUTLINE_MARGIN);
 }
 
 /** Absolute positioning for a normalized rectangle, valid in CSS and in React Native. */

@@ -76,6 +76,15 @@ describe('real changes', () => {
     expectRegionsToMatch(regions, [getFlyerArea('price')]);
   });
 
+  test('finds a changed digit in a screen-resolution image', async () => {
+    const editedFlyer = await createFlyerPdf(FLYER_EDITS.price.design);
+    const { regions } = await compareFirstPages(
+      await exportJpeg(flyer, 72, 95),
+      await exportJpeg(editedFlyer, 72, 85),
+    );
+    expectRegionsToMatch(regions, [getFlyerArea('price')]);
+  });
+
   test('covers the whole of B with the mask when the page shapes differ', async () => {
     const portrait = await createImage('png', { width: 200, height: 300 }, 1);
     const landscape = await createImage('png', { width: 600, height: 300 }, 2);

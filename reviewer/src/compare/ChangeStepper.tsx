@@ -1,4 +1,4 @@
-import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { ChevronLeft, ChevronRight, Maximize } from 'lucide-react';
 import type { Dispatch, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
@@ -22,6 +22,7 @@ export function ChangeStepper({
   dispatch,
 }: ChangeStepperProps): ReactNode {
   const { t, i18n } = useTranslation('compare');
+  const { pageIndex, regionIndex } = state.position;
   const { title, details, previousChange, nextChange } = summarizeChanges(
     t,
     i18n.language,
@@ -37,6 +38,13 @@ export function ChangeStepper({
           <p key={detail}>{detail}</p>
         ))}
       </div>
+      {regionIndex !== null && (
+        <IconButton
+          icon={Maximize}
+          label={t('zoom.fit', { ns: 'viewer' })}
+          onClick={() => dispatch({ type: 'show-page', pageIndex })}
+        />
+      )}
       {previousChange && nextChange && (
         <>
           <IconButton

@@ -56,7 +56,9 @@ function CroppedPage({ crop, viewport }: CroppedPageProps): ReactNode {
         </svg>
       )}
       {thread?.mark.kind === 'point' && (
-        <span className="pin page-pin" style={getPinStyle(thread.mark)} />
+        <span className="pin page-pin" style={getPinStyle(thread.mark)}>
+          {thread.number}
+        </span>
       )}
       {outlines.map(outline => (
         <RegionOutline key={`${outline.x}/${outline.y}`} rect={outline} />

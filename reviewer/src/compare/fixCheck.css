@@ -65,7 +65,4 @@
 
 .cropped-page {
   position: absolute;
-  & > .page-pin {
-    opacity: 0.55;
-  }
 }

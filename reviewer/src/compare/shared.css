@@ -20,7 +20,7 @@
   &::before {
     content: '';
     position: absolute;
-    inset: -6px;
+    inset: -3px;
     border: 1.5px solid var(--color-diff-highlight);
     border-radius: 0 4px 4px;
   }
@@ -30,8 +30,8 @@
   &[data-number]::after {
     content: attr(data-number);
     position: absolute;
-    top: -24px;
-    left: -6px;
+    top: -21px;
+    left: -3px;
     width: 18px;
     border-radius: 4px 4px 0 0;
     background: var(--color-diff-highlight);

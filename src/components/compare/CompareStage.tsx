@@ -1,12 +1,15 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
 import type { CompareState } from '../../../core/compare/compareState';
 import { isPaneAVisible, type Panes } from '../../../core/compare/panes';
+import { FIT_CAMERA } from '../../../core/geometry/camera';
 import type { Page } from '../../../core/records/proofs';
 import { colors, spacing } from '../../../core/theme';
-import { useZoom } from '../../hooks/viewer/useZoom';
+import type { PageFocus } from '../../hooks/viewer/usePageFrame';
+import { useZoom, ZOOM_DURATION_MS } from '../../hooks/viewer/useZoom';
 import { commonStyles } from '../commonStyles';
 import IconButton from '../IconButton';
 import ComparePane from './ComparePane';
@@ -28,11 +31,21 @@ export default function CompareStage({
   const { t } = useTranslation('compare');
   const zoom = useZoom();
   const [isFlipped, setIsFlipped] = useState(false);
-  const { focusRect } = state.position;
-  const focus = useMemo(
-    () => ({ rect: focusRect, mode: 'zoom' as const }),
-    [focusRect],
+  const { position } = state;
+  const focus = useMemo<PageFocus | null>(
+    () =>
+      position.regionIndex === null
+        ? null
+        : { rect: position.focusRect, mode: 'zoom' },
+    [position],
   );
+
+  // A focus is reapplied on every resize, which would undo the user's own zoom.
+  useEffect(() => {
+    if (position.regionIndex === null) {
+      scheduleOnUI(zoom.animateCamera, FIT_CAMERA, ZOOM_DURATION_MS);
+    }
+  }, [position, zoom]);
 
   const { paneA, paneB } = panes;
   const isOverlaid = state.mode === 'highlight';
@@ -49,12 +62,7 @@ export default function CompareStage({
           !isAVisible && styles.hidden,
         ]}
       >
-        <ComparePane
-          content={paneA}
-          zoom={zoom}
-          focus={paneB.page ? null : focus}
-          onSwipe={onSwipe}
-        />
+        <ComparePane content={paneA} zoom={zoom} onSwipe={onSwipe} />
       </View>
       <View aria-hidden={isOverlaid && isAVisible} style={commonStyles.fill}>
         <ComparePane

@@ -36,7 +36,7 @@ export default function CroppedPage({
       {thread && <MarkStrokes marks={[thread.mark]} />}
       <PageOverlay>
         {thread?.mark.kind === 'point' && (
-          <Pin mark={thread.mark} number={thread.number} isDimmed />
+          <Pin mark={thread.mark} number={thread.number} />
         )}
         {outlines.map(rect => (
           <RegionOutline key={`${rect.x}/${rect.y}`} rect={rect} />

@@ -5,7 +5,7 @@ import type { Rect } from '../../../core/geometry/types';
 import { colors, spacing } from '../../../core/theme';
 import AppText from '../AppText';
 
-const OUTLINE_GAP = 6;
+const OUTLINE_GAP = 3;
 const BADGE_SIZE = 18;
 
 interface RegionOutlineProps {

@@ -1,6 +1,11 @@
 import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createCompareState,
@@ -26,6 +31,7 @@ import CompareStage from './CompareStage';
 import PageStatusIcon from './PageStatusIcon';
 
 const MIN_WIDE_LAYOUT_WIDTH = 560;
+const SIDE_PANEL_WIDTH = 320;
 
 interface VersionComparisonProps {
   versions: Version[];
@@ -38,7 +44,8 @@ export default function VersionComparison({
 }: VersionComparisonProps): ReactElement {
   const { t } = useTranslation('compare');
   const insets = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const [state, dispatch] = useReducer(
     reduceCompareState<Version>,
     createCompareState(initialPair),
@@ -53,9 +60,13 @@ export default function VersionComparison({
     dispatch({ type: 'show-page', pageIndex: index });
   }
 
+  const controls = (
+    <CompareControls versions={versions} state={state} dispatch={dispatch} />
+  );
+
   return (
-    <View style={commonStyles.fill}>
-      <CompareControls versions={versions} state={state} dispatch={dispatch} />
+    <View style={[commonStyles.fill, isLandscape && styles.landscape]}>
+      {!isLandscape && controls}
       {pagesA.data && pagesB.data ? (
         <CompareStage
           state={state}
@@ -65,21 +76,20 @@ export default function VersionComparison({
             pagesB.data,
             query.data?.get(pageIndex),
           )}
-          isWide={isWide}
+          isWide={width >= MIN_WIDE_LAYOUT_WIDTH}
           onSwipe={pageOffset => showPage(pageIndex + pageOffset)}
         />
       ) : (
         <QueryFallback queries={[pagesA, pagesB]} />
       )}
-      <View
-        style={[
-          styles.footer,
-          isWide && commonStyles.row,
-          { paddingBottom: insets.bottom },
-        ]}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.panel, isLandscape && styles.sidePanel]}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
+        {isLandscape && controls}
         {stripPages.length > 1 && (
-          <View style={[styles.strip, isWide && commonStyles.fill]}>
+          <View style={styles.strip}>
             <PageStrip
               pages={stripPages}
               pageIndex={pageIndex}
@@ -95,15 +105,15 @@ export default function VersionComparison({
             />
           </View>
         )}
-        <View style={isWide && commonStyles.fill}>
-          <ChangeStepper state={state} query={query} dispatch={dispatch} />
-        </View>
-      </View>
+        <ChangeStepper state={state} query={query} dispatch={dispatch} />
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { backgroundColor: colors.surface },
-  strip: { paddingTop: spacing.sm },
+  landscape: { flexDirection: 'row' },
+  panel: { flexGrow: 0, backgroundColor: colors.surface },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+  strip: { paddingTop: spacing.sm, marginBottom: -spacing.sm },
 });

@@ -8,8 +8,11 @@ import { createBlockGrid, listSetIndexes, type BlockGrid } from './blockGrid';
 import { createChangeMask, type ChangeMask } from './changeMask';
 import { findCoherentChanges } from './findCoherentChanges';
 import { findColorChanges } from './findColorChanges';
+import { findPeakChanges } from './findPeakChanges';
 import { findRegions } from './findRegions';
 import { findShapeChanges } from './findShapeChanges';
+
+type ComparisonOptions = Pick<PairAnalysis, 'isHighResolution'>;
 
 export interface ImageDifference {
   /** Position of A's origin in B, in pixels. */
@@ -45,6 +48,7 @@ function findChangedBlocks(analysis: PairAnalysis): Set<number> {
     ...findShapeChanges(analysis),
     ...findColorChanges(analysis),
     ...findCoherentChanges(analysis),
+    ...findPeakChanges(analysis),
   ]);
 }
 
@@ -52,12 +56,15 @@ function findChangedBlocks(analysis: PairAnalysis): Set<number> {
 export function compareImages(
   imageA: RgbaImage,
   imageB: RgbaImage,
+  { isHighResolution }: ComparisonOptions = { isHighResolution: false },
 ): ImageDifference {
   const bitmapA = createBitmap(imageA);
   const bitmapB = createBitmap(imageB);
   const { offset, meanError, noiseKind } = alignBitmaps(bitmapA, bitmapB);
   const { grid, pageB } = overlayBitmaps(bitmapA, bitmapB, offset);
-  const changedBlocks = findChangedBlocks(analyzePair(grid, noiseKind));
+  const changedBlocks = findChangedBlocks(
+    analyzePair(grid, noiseKind, isHighResolution),
+  );
   const mask = createChangeMask(grid, changedBlocks, pageB);
   const changedCells = listSetIndexes(mask.cells);
   return {

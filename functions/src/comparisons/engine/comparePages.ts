@@ -10,6 +10,7 @@ import {
   type DocumentPage,
   type PageProperties,
 } from './renderPagePair';
+import { isHighResolution } from './renderSize';
 
 /** One pair renders in the workers while the previous one is compared. */
 const PAGE_CONCURRENCY = 2;
@@ -50,6 +51,7 @@ async function comparePagePair(
   const { offset, isRelated, mask, changedRatio, regions } = compareImages(
     imageA,
     imageB,
+    { isHighResolution: isHighResolution(sourceB.page, plan.sizeB) },
   );
   const isChanged = regions.length > 0;
   return {

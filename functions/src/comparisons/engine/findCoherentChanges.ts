@@ -1,5 +1,6 @@
 import type { PairAnalysis } from './analyzePair';
 import { getBlockBounds, sampleBlocks, type BlockGrid } from './blockGrid';
+import { isSubpixelMove } from './isSubpixelMove';
 import { pixelReaders } from './pixelReaders';
 
 const { getBlue, getGreen, getRed } = pixelReaders;
@@ -15,17 +16,14 @@ interface DifferenceSummary {
   netDifference: number;
   absoluteDifference: number;
   pixelCount: number;
-  /** Only one row or column differs, as when a renderer snaps an edge to the next pixel. */
-  isSingleLine: boolean;
 }
 
 function summarizeDifferences(
   grid: BlockGrid,
   blockIndexes: number[],
 ): DifferenceSummary {
-  const { wordsA, wordsB, width, height } = grid;
+  const { wordsA, wordsB, width } = grid;
   const net = { red: 0, green: 0, blue: 0 };
-  const extent = { minX: width, maxX: 0, minY: height, maxY: 0 };
   let absoluteDifference = 0;
   let pixelCount = 0;
   for (const blockIndex of blockIndexes) {
@@ -45,10 +43,6 @@ function summarizeDifferences(
         net.blue += blue;
         absoluteDifference += Math.abs(red) + Math.abs(green) + Math.abs(blue);
         pixelCount++;
-        extent.minX = Math.min(extent.minX, x);
-        extent.maxX = Math.max(extent.maxX, x);
-        extent.minY = Math.min(extent.minY, y);
-        extent.maxY = Math.max(extent.maxY, y);
       }
     }
   }
@@ -56,18 +50,17 @@ function summarizeDifferences(
     netDifference: Math.abs(net.red) + Math.abs(net.green) + Math.abs(net.blue),
     absoluteDifference,
     pixelCount,
-    isSingleLine: extent.minX === extent.maxX || extent.minY === extent.maxY,
   };
 }
 
 function isCoherentChange(grid: BlockGrid, blockIndexes: number[]): boolean {
-  const { netDifference, absoluteDifference, pixelCount, isSingleLine } =
+  const { netDifference, absoluteDifference, pixelCount } =
     summarizeDifferences(grid, blockIndexes);
   return (
-    !isSingleLine &&
     netDifference >= MIN_TOTAL_DIFFERENCE &&
     netDifference >= MIN_MEAN_DIFFERENCE * pixelCount &&
-    netDifference >= MIN_COHERENCE * absoluteDifference
+    netDifference >= MIN_COHERENCE * absoluteDifference &&
+    !isSubpixelMove(grid, blockIndexes)
   );
 }
 

@@ -1,107 +1,38 @@
+import { clamp } from 'es-toolkit';
 import type { PairAnalysis } from './analyzePair';
-import type { BitmapPair } from './bitmap';
 import { getBlockBounds } from './blockGrid';
-import { measureNoiseFloor } from './measureNoiseFloor';
+import { isOutlier, isSmoothedOutlier } from './lumaOutliers';
+import { getPeakPercentile, MIN_NOISY_AREA_BLOCKS } from './peakDifferences';
 import { pixelReaders } from './pixelReaders';
 
 const { getLuma } = pixelReaders;
 
+/** In luma levels. The maximum keeps a large edit from passing for its own noise. */
+const MIN_NOISE_FLOOR = 10;
+const MAX_NOISE_FLOOR = 24;
+const MEDIAN_PEAK_MULTIPLIER = 3;
 const CONTRAST_TOLERANCE = 0.22;
 /** Averaging 3 × 3 pixels dilutes a thin stroke, so the smoothed test allows less. */
 const SMOOTHED_FACTOR = 0.6;
 /** Rasterizers round a hairline to a whole pixel, which changes its average too. */
 const HAIRLINE_SMOOTHED_FACTOR = 0.85;
-/** From this size, the strokes of small text are wider than a hairline. */
-const HIGH_RESOLUTION_LONG_EDGE_PX = 3000;
-const GRAY_WORD_MULTIPLIER = 0x010101;
 
-/** Reused for every smoothed neighborhood. */
-const smoothedPair: BitmapPair = {
-  width: 3,
-  height: 3,
-  wordsA: new Int32Array(9),
-  wordsB: new Int32Array(9),
-};
-
-/** True when either version's luma at (x, y) is outside the range of the other's 3 × 3 neighborhood. */
-function isOutlier(
-  { wordsA, wordsB, width, height }: BitmapPair,
-  x: number,
-  y: number,
-  tolerance: number,
-): boolean {
-  const lumaA = getLuma(wordsA[y * width + x]);
-  const lumaB = getLuma(wordsB[y * width + x]);
-  const darkerWords = lumaA < lumaB ? wordsA : wordsB;
-  const lighterWords = lumaA < lumaB ? wordsB : wordsA;
-  const darkLimit = Math.min(lumaA, lumaB) + tolerance;
-  const lightLimit = Math.max(lumaA, lumaB) - tolerance;
-  const right = Math.min(x + 2, width);
-  const bottom = Math.min(y + 2, height);
-  let hasDarkMatch = false;
-  let hasLightMatch = false;
-  for (let row = Math.max(y - 1, 0); row < bottom; row++) {
-    for (let column = Math.max(x - 1, 0); column < right; column++) {
-      const index = row * width + column;
-      hasDarkMatch ||= getLuma(lighterWords[index]) <= darkLimit;
-      hasLightMatch ||= getLuma(darkerWords[index]) >= lightLimit;
-      if (hasDarkMatch && hasLightMatch) {
-        return false;
-      }
-    }
+/** The luma difference that noise can reach in one connected area of differing blocks. */
+function measureNoiseFloor({ peaks }: PairAnalysis, area: number[]): number {
+  if (area.length < MIN_NOISY_AREA_BLOCKS) {
+    return MIN_NOISE_FLOOR;
   }
-  return true;
+  return clamp(
+    MEDIAN_PEAK_MULTIPLIER * getPeakPercentile(peaks, area, 0.5),
+    MIN_NOISE_FLOOR,
+    MAX_NOISE_FLOOR,
+  );
 }
 
-/** The mean luma of the 3 × 3 pixels around (x, y), as a gray pixel. */
-function getSmoothedWord(
-  { width, height }: BitmapPair,
-  words: Int32Array,
-  x: number,
-  y: number,
-): number {
-  const right = Math.min(x + 2, width);
-  const bottom = Math.min(y + 2, height);
-  let sum = 0;
-  let pixelCount = 0;
-  for (let row = Math.max(y - 1, 0); row < bottom; row++) {
-    for (let column = Math.max(x - 1, 0); column < right; column++) {
-      sum += getLuma(words[row * width + column]);
-      pixelCount++;
-    }
-  }
-  return Math.round(sum / pixelCount) * GRAY_WORD_MULTIPLIER;
-}
-
-function isSmoothedOutlier(
-  pair: BitmapPair,
-  x: number,
-  y: number,
-  tolerance: number,
-): boolean {
-  let index = 0;
-  for (let row = y - 1; row <= y + 1; row++) {
-    for (let column = x - 1; column <= x + 1; column++, index++) {
-      smoothedPair.wordsA[index] = getSmoothedWord(
-        pair,
-        pair.wordsA,
-        column,
-        row,
-      );
-      smoothedPair.wordsB[index] = getSmoothedWord(
-        pair,
-        pair.wordsB,
-        column,
-        row,
-      );
-    }
-  }
-  return isOutlier(smoothedPair, 1, 1, tolerance);
-}
-
-function getSmoothedFactor({ grid, noiseKind }: PairAnalysis): number {
-  const isHighResolution =
-    Math.max(grid.width, grid.height) >= HIGH_RESOLUTION_LONG_EDGE_PX;
+function getSmoothedFactor({
+  noiseKind,
+  isHighResolution,
+}: PairAnalysis): number {
   return noiseKind === 'resampling' || isHighResolution
     ? HAIRLINE_SMOOTHED_FACTOR
     : SMOOTHED_FACTOR;
@@ -153,9 +84,11 @@ function hasShapeChange(
  */
 export function findShapeChanges(analysis: PairAnalysis): number[] {
   return analysis.differingAreas.flatMap(area => {
-    const noiseFloor = measureNoiseFloor(analysis.grid, area);
-    return area.filter(blockIndex =>
-      hasShapeChange(analysis, blockIndex, noiseFloor),
+    const noiseFloor = measureNoiseFloor(analysis, area);
+    return area.filter(
+      blockIndex =>
+        analysis.peaks[blockIndex] > noiseFloor &&
+        hasShapeChange(analysis, blockIndex, noiseFloor),
     );
   });
 }

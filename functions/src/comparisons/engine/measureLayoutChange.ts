@@ -8,8 +8,8 @@ import { getPageSizes } from './chooseRenderPlan';
 import type { RenderPlan } from './renderPagePair';
 import { isSameSize } from './renderSize';
 
-/** Programs round A4 to whole points, or do not. */
-const PRINT_SIZE_TOLERANCE_PT = 0.75;
+/** As a fraction of the long edge. Exports round page sizes and resolutions. */
+const PRINT_SIZE_TOLERANCE = 0.0015;
 
 export function measureResize(
   pageA: PageDimensions,
@@ -20,14 +20,14 @@ export function measureResize(
   const { unit, sizeA, sizeB } = getPageSizes(pageA, pageB);
   const pixelLengthA = sizeA.width / plan.sizeA.width;
   const pixelLengthB = sizeB.width / plan.sizeB.width;
+  const tolerancePt = Math.max(
+    PRINT_SIZE_TOLERANCE * Math.max(sizeB.width, sizeB.height),
+    pixelLengthB,
+  );
   // Without print sizes, more or fewer pixels of the same picture are only resampling.
   const isUnchanged =
     unit === 'pt'
-      ? isSameSize(
-          sizeA,
-          sizeB,
-          Math.max(PRINT_SIZE_TOLERANCE_PT, pixelLengthB),
-        )
+      ? isSameSize(sizeA, sizeB, tolerancePt)
       : isSameSize(plan.sizeA, plan.sizeB, 0);
   const artworkScale = isRelated ? pixelLengthB / pixelLengthA : null;
   return isUnchanged ? null : { unit, sizeA, sizeB, artworkScale };

@@ -3,8 +3,10 @@ import type { PageDimensions } from '../../../../core/records/proofs';
 
 /** 350 dpi on A4, at which a comma in 5 pt type differs from a period. */
 const MIN_LONG_EDGE_PX = 4096;
-/** Larger pages keep 300 dpi, up to the pixel limit. */
-const MIN_PIXELS_PER_POINT = 300 / 72;
+/** Larger pages keep 350 dpi, up to the pixel limit. */
+const MIN_PIXELS_PER_POINT = 350 / 72;
+/** Above 300 dpi, which images often declare even when they are made for screens. */
+const HIGH_RESOLUTION_PIXELS_PER_POINT = 320 / 72;
 export const MAX_PIXEL_COUNT = 36_000_000;
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
@@ -50,5 +52,15 @@ export function getPreferredRenderWidth({
       MIN_PIXELS_PER_POINT,
       MIN_LONG_EDGE_PX / Math.max(widthPt, heightPt),
     )
+  );
+}
+
+export function isHighResolution(
+  { physicalSize }: PageDimensions,
+  renderSize: Size,
+): boolean {
+  return (
+    physicalSize !== null &&
+    renderSize.width / physicalSize.widthPt >= HIGH_RESOLUTION_PIXELS_PER_POINT
   );
 }
