@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   getArrowheadPath,
   getStrokePath,
@@ -49,7 +49,10 @@ function Arrowhead({ mark, page }: MarkStrokeProps): ReactNode {
 }
 
 /** Must be inside an `<svg className="mark-strokes">` that covers the page. */
-export function MarkStroke({ mark, page }: MarkStrokeProps): ReactNode {
+export const MarkStroke = memo(function MarkStroke({
+  mark,
+  page,
+}: MarkStrokeProps): ReactNode {
   const { width: w, height: h } = page;
   const path = getStrokePath(mark, { x: 0, y: 0, w, h });
   return (
@@ -66,4 +69,4 @@ export function MarkStroke({ mark, page }: MarkStrokeProps): ReactNode {
       </>
     )
   );
-}
+});

@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOfficeKind } from '../../../core/fileKinds';
 import { formatMillimeters } from '../../../core/i18n/format';
-import type { FileKind } from '../../../core/records/proofs';
-import type { ReviewPage } from '../../../core/records/review';
+import type { ReviewPage, ReviewVersion } from '../../../core/records/review';
 
 interface PageCaptionProps {
   page: ReviewPage;
-  kind: FileKind | null;
+  version: ReviewVersion;
 }
 
 export function PageCaption({
-  page: { physicalSize },
-  kind,
+  page: { index, physicalSize },
+  version: { kind, pageCount },
 }: PageCaptionProps): ReactNode {
   const { t, i18n } = useTranslation('reviewer');
   return (
     <p className="page-caption caption">
+      {pageCount > 1 && (
+        <span className="page-position">{`${index + 1} / ${pageCount}`}</span>
+      )}
       {physicalSize && (
         <strong>
           {t('caption.physicalSize', {

@@ -85,7 +85,7 @@ export function Stage({ version, threads, canComment }: StageProps): ReactNode {
           />
         )}
       </div>
-      <PageCaption page={page} kind={version.kind} />
+      <PageCaption page={page} version={version} />
       {pages.length > 1 && <PageNavigation pages={pages} threads={threads} />}
     </>
   );

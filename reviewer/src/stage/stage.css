@@ -17,16 +17,19 @@
   left: var(--space-md);
   font: var(--font-label);
   font-variant-numeric: tabular-nums;
-  /* Touch devices swipe, so only the position remains. */
-  @media (pointer: coarse), (width < 600px) {
-    bottom: var(--space-xs);
-    left: var(--space-sm);
-    padding: 2px var(--space-sm);
-    font: var(--font-caption);
-    pointer-events: none;
-    & > .button {
-      display: none;
-    }
+}
+
+.page-position {
+  display: none;
+}
+
+/* Touch devices swipe, so the caption shows the position instead. */
+@media (pointer: coarse), (width < 600px) {
+  .page-stepper {
+    display: none;
+  }
+  .page-position {
+    display: inline;
   }
 }
 

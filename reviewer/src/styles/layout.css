@@ -96,6 +96,7 @@
   }
 
   @container review (height < 260px) {
+    .review :is(.header, .comparison-links),
     .review:not([data-panel='closed'])
       :is(.toolbar, .decision-bar, .panel-header, .draft-mark-summary) {
       display: none;

@@ -1,5 +1,5 @@
 import { Pencil, Trash2 } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAuthorName } from '../../../core/threads/descriptions';
 import type { ThreadComment } from '../../../core/threads/threads';
@@ -16,7 +16,7 @@ interface CommentItemProps {
   hasActions: boolean;
 }
 
-export function CommentItem({
+export const CommentItem = memo(function CommentItem({
   comment,
   hasActions,
 }: CommentItemProps): ReactNode {
@@ -87,4 +87,4 @@ export function CommentItem({
       )}
     </div>
   );
-}
+});

@@ -52,6 +52,10 @@ export function Composer({
     setErrorCode(textError);
     if (!textError && isOnline) {
       onSend(normalizeText('comment', text));
+      if (hasCoarsePointer()) {
+        // Closes the on-screen keyboard, which hides the tools and the decision.
+        event.currentTarget.querySelector('textarea')?.blur();
+      }
     }
   }
 

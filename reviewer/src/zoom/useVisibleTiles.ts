@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { TileAddress } from '../../../core/geometry/tileGrid';
 import {
   getTileId,
@@ -28,7 +28,7 @@ export function useVisibleTiles(page: ReviewPage): TileAddress[] {
   const viewport = useViewport();
   const [tiles, setTiles] = useState<TileAddress[]>([]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const updateTiles = ({ frame, size, isMoving }: ViewportState): void => {
       if (!isMoving) {
         const visibleTiles = getVisibleTiles(
@@ -40,7 +40,7 @@ export function useVisibleTiles(page: ReviewPage): TileAddress[] {
         setTiles(previousTiles => mergeTiles(previousTiles, visibleTiles));
       }
     };
-    updateTiles(viewport.state.getState());
+    // A viewport publishes its first state when its ResizeObserver starts.
     return viewport.state.subscribe(updateTiles);
   }, [viewport, page]);
 
