@@ -1,7 +1,38 @@
+import type { Page } from '@playwright/test';
+import { PAGE_LONG_EDGE_PX } from '../core/limits';
 import { postComment } from '../dev/clients/feedbackActions';
 import { createTextPdf } from '../dev/fixtures/pdfs';
+import { RECORD_CACHE_STORAGE_KEY } from '../src/cache/persistence';
 import { enterAirplaneMode, expect, test } from './support/fixtures';
-import { getAppButton, getVisibleText, openFile } from './support/ownerApp';
+import {
+  getAppButton,
+  getVisibleText,
+  goBack,
+  openFile,
+  openPageNumber,
+} from './support/ownerApp';
+
+/** Starts and ends on File detail. Waits for the full-size image, not its thumbnail. */
+async function viewPage(app: Page, pageNumber: number) {
+  await openPageNumber(app, pageNumber);
+  const readImageHeights = () =>
+    app
+      .getByTestId('page-viewport')
+      .locator('img')
+      .evaluateAll((images: HTMLImageElement[]) =>
+        images.map(image => image.naturalHeight),
+      );
+  await expect.poll(readImageHeights).toContain(PAGE_LONG_EDGE_PX);
+  await goBack(app);
+}
+
+async function waitUntilRecordsAreStored(app: Page) {
+  const readStoredRecords = () =>
+    app.evaluate(key => localStorage.getItem(key), RECORD_CACHE_STORAGE_KEY);
+  for (const collection of ['versions', 'pages', 'comments', 'annotations']) {
+    await expect.poll(readStoredRecords).toContain(`"${collection}"`);
+  }
+}
 
 test('check 11: a viewed file opens read-only after a cold start in airplane mode', async ({
   stack,
@@ -11,26 +42,16 @@ test('check 11: a viewed file opens read-only after a cold start in airplane mod
   const proof = await stack.uploadProof(owner, await createTextPdf(2), 'Menu');
   await postComment(await stack.createReviewer(proof), proof, 'Logo too small');
   const app = await openApp('/files');
-  const getLoadedWidth = (pageNumber: number) =>
-    getAppButton(app, `Page ${pageNumber}`)
-      .locator('img')
-      .evaluate((image: HTMLImageElement) => image.naturalWidth);
   await openFile(app, 'Menu');
-  await expect.poll(() => getLoadedWidth(1)).toBeGreaterThan(0);
-  await expect.poll(() => getLoadedWidth(2)).toBeGreaterThan(0);
-  await app.waitForFunction(() =>
-    ['"comments"', '"annotations"', '"pages"'].every(collection =>
-      localStorage.getItem('inkpass.records')?.includes(collection),
-    ),
-  );
+  await viewPage(app, 2);
+  await waitUntilRecordsAreStored(app);
 
   await enterAirplaneMode(app);
   await app.goto(`${stack.appUrl}/files`);
   await openFile(app, 'Menu');
 
+  await viewPage(app, 2);
   await expect(app.getByText("You're offline")).toBeVisible();
-  await expect.poll(() => getLoadedWidth(1)).toBeGreaterThan(0);
-  await expect.poll(() => getLoadedWidth(2)).toBeGreaterThan(0);
   for (const action of ['Share', 'Record a decision', 'Add version']) {
     await expect(getAppButton(app, action)).toBeDisabled();
   }
