@@ -24,6 +24,8 @@ const MAX_OVERSCROLL = 72;
 const MIN_ZOOM_LIMIT = 4;
 /** Share of the viewport that `getRectCamera` fills. */
 const RECT_VIEWPORT_FRACTION = 0.6;
+/** Share of the maximum zoom that `getRectCamera` may use, to keep context around a tiny rectangle. */
+const RECT_ZOOM_FRACTION = 2 / 3;
 const POINT_ZOOM = 2.5;
 
 function getFitSize({ viewport, page }: PageLayout): Size {
@@ -92,7 +94,10 @@ export function getRectCamera(rect: Rect, layout: PageLayout): Camera {
       : POINT_ZOOM;
   return clampCamera(
     {
-      zoom: Math.min(zoom, Math.max(POINT_ZOOM, getMaxZoom(layout) / 3)),
+      zoom: Math.min(
+        zoom,
+        Math.max(POINT_ZOOM, getMaxZoom(layout) * RECT_ZOOM_FRACTION),
+      ),
       ...getRectCenter(rect),
     },
     layout,

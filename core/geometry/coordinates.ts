@@ -21,6 +21,22 @@ export function toScreenRect(rect: Rect, frame: Rect): Rect {
   return { x, y, w: rect.w * frame.w, h: rect.h * frame.h };
 }
 
+/** Adjacent rectangles then share an exact pixel edge, so antialiasing leaves no seam. */
+export function snapRectToPixels(rect: Rect, pixelRatio: number): Rect {
+  'worklet';
+  const snapEdge = (edge: number): number =>
+    // `fround` makes edges that differ only by a rounding error equal.
+    Math.round(Math.fround(edge * pixelRatio)) / pixelRatio;
+  const x = snapEdge(rect.x);
+  const y = snapEdge(rect.y);
+  return {
+    x,
+    y,
+    w: snapEdge(rect.x + rect.w) - x,
+    h: snapEdge(rect.y + rect.h) - y,
+  };
+}
+
 /** The result is outside 0–1 when `point` is outside the page. */
 export function toPagePoint(point: Point, frame: Rect): Point {
   'worklet';

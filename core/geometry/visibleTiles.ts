@@ -1,4 +1,4 @@
-import { MAX_TILES_PER_REQUEST, TILE_SIZE_PX } from '../limits';
+import { TILE_SIZE_PX } from '../limits';
 import type { PageDimensions } from '../records/proofs';
 import { clampToPage, getBoundingRect, toPagePoint } from './coordinates';
 import {
@@ -61,17 +61,6 @@ export function getTilesRect(
     ];
   });
   return getBoundingRect(corners);
-}
-
-/** Splits `tiles` into the inputs of successive `getTiles` requests. */
-export function batchTiles(tiles: readonly TileAddress[]): TileAddress[][] {
-  const length = Math.ceil(tiles.length / MAX_TILES_PER_REQUEST);
-  return Array.from({ length }, (_, index) =>
-    tiles.slice(
-      index * MAX_TILES_PER_REQUEST,
-      (index + 1) * MAX_TILES_PER_REQUEST,
-    ),
-  );
 }
 
 /** Unique within a page. */

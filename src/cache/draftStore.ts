@@ -11,7 +11,7 @@ interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
-export const DRAFT_STORAGE_KEY = 'inkpass.drafts';
+const DRAFT_STORAGE_KEY = 'inkpass.drafts';
 
 function omitEmptyDrafts(state: DraftState): DraftState {
   const entries = Object.entries(state.draftsByFileId).filter(([, draft]) =>

@@ -6,11 +6,13 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { AppError } from '../../../core/errors';
+import { MARK_STROKE_WIDTH } from '../../../core/geometry/markPaths';
 import { markColors } from '../../../core/theme';
 import {
   buildAnnotation,
   buildComment,
   buildDecision,
+  buildPage,
   buildProof,
   createTestId,
   getVersionId,
@@ -23,7 +25,12 @@ import {
   pressButton,
   setOnline,
 } from '../support/renderApp';
-import { dragOnPage, openViewer, selectOption } from './viewerSupport';
+import {
+  dragOnPage,
+  FITTED_FRAME,
+  openViewer,
+  selectOption,
+} from './viewerSupport';
 
 const ownerAuthor = {
   authorType: 'owner',
@@ -56,6 +63,26 @@ function waitForRemoval(text: string) {
 }
 
 beforeEach(() => setWindowSize(390, 844));
+
+it("maps strokes onto the page through the native group's matrix and inherited width", async () => {
+  await openViewer(createServices());
+  const path = await screen.findByTestId('mark-strokes', {
+    includeHiddenElements: true,
+  });
+  const group = screen.root
+    .findAll(node => Array.isArray(node.props.matrix))
+    .at(-1)!;
+  const scale = FITTED_FRAME.w / buildPage().width;
+
+  expect(group.props).toMatchObject({
+    matrix: [scale, 0, 0, scale, FITTED_FRAME.x, FITTED_FRAME.y].map(value =>
+      expect.closeTo(value),
+    ),
+    strokeWidth: expect.closeTo(MARK_STROKE_WIDTH / scale),
+    propList: ['strokeWidth'],
+  });
+  expect(path.props.propList).toEqual(['stroke']);
+});
 
 describe('threads', () => {
   it('opens a thread from its pin', async () => {

@@ -11,7 +11,7 @@ import { buildPage, FILE_ID, getVersionId } from '../support/records';
 import { renderApp, type TestServices } from '../support/renderApp';
 
 const VIEWPORT = { width: 390, height: 600 };
-const FITTED_FRAME = getPageFrame(FIT_CAMERA, {
+export const FITTED_FRAME = getPageFrame(FIT_CAMERA, {
   viewport: VIEWPORT,
   page: buildPage(),
 });

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { FIT_CAMERA, getPageFrame } from '../../../core/geometry/camera';
-import { isOnPage, toPagePoint } from '../../../core/geometry/coordinates';
+import {
+  isOnPage,
+  snapRectToPixels,
+  toPagePoint,
+  toScreenRect,
+} from '../../../core/geometry/coordinates';
 import { getPagesToPreload } from '../../../core/geometry/preloading';
 import { getLevelSize, isTileOnPage } from '../../../core/geometry/tileGrid';
 import {
@@ -85,6 +90,24 @@ describe('getVisibleTiles', () => {
       }),
     );
   });
+});
+
+it('joins adjacent tiles on a whole device pixel', () => {
+  fc.assert(
+    fc.property(tiledViewArbitrary, ({ page, frame, pixelRatio, tiles }) => {
+      fc.pre(tiles.length > 1 && tiles[0].row === tiles[1].row);
+      const [left, right] = tiles.map(tile =>
+        snapRectToPixels(
+          toScreenRect(getTilesRect(page, [tile]), frame),
+          pixelRatio,
+        ),
+      );
+      expect((left.x + left.w) * pixelRatio).toBeCloseTo(
+        Math.round(right.x * pixelRatio),
+        6,
+      );
+    }),
+  );
 });
 
 describe('getPagesToPreload', () => {

@@ -1,9 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { PixelRatio } from 'react-native';
 import type { TileAddress } from '../../../core/geometry/tileGrid';
-import type { Rect, Size } from '../../../core/geometry/types';
-import { getVisibleTiles } from '../../../core/geometry/visibleTiles';
 import { MINUTE_MS } from '../../../core/limits';
 import type { Page } from '../../../core/records/proofs';
 import { createTileLoader } from '../../api/tiles';
@@ -17,11 +14,10 @@ export interface LoadedTile extends TileAddress {
 /** The system may purge a cached file, so its URI is resolved again after this time. */
 const TILE_STALE_TIME_MS = 5 * MINUTE_MS;
 
-/** The downloaded tiles that cover the viewport. The previous set stays until the next is complete. */
+/** Downloads `tiles`. The previous set stays until the next is complete. */
 export function useDetailTiles(
   page: Page,
-  frame: Rect | null,
-  viewport: Size,
+  tiles: readonly TileAddress[],
 ): LoadedTile[] {
   const { backend } = useServices();
   const { imageCache, queryClient } = useCache();
@@ -41,9 +37,6 @@ export function useDetailTiles(
     });
   }
 
-  const tiles = frame
-    ? getVisibleTiles(page, frame, viewport, PixelRatio.get())
-    : [];
   const { data } = useQuery({
     queryKey: ['tiles', page.id, tiles],
     queryFn: () => Promise.all(tiles.map(loadTile)),

@@ -6,14 +6,14 @@ import {
   getTilesRect,
 } from '../../../../core/geometry/visibleTiles';
 import { useDetailTiles } from '../../../hooks/viewer/useDetailTiles';
-import { useSettledFrame } from '../../../hooks/viewer/useSettledFrame';
+import { useVisibleTiles } from '../../../hooks/viewer/useVisibleTiles';
 import { useDisplayedPage } from './PageContext';
 import PageLayer from './PageLayer';
 import TransparencyBackdrop from './TransparencyBackdrop';
 
 export default function DetailTiles(): ReactElement {
   const { page, frame, viewport } = useDisplayedPage();
-  const tiles = useDetailTiles(page, useSettledFrame(frame), viewport);
+  const tiles = useDetailTiles(page, useVisibleTiles(page, frame, viewport));
 
   return (
     <>

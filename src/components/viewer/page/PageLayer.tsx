@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   FULL_PAGE_RECT,
+  snapRectToPixels,
   toScreenRect,
 } from '../../../../core/geometry/coordinates';
 import type { Rect, Size } from '../../../../core/geometry/types';
@@ -23,9 +24,13 @@ export default function PageLayer({
 }: PageLayerProps): ReactElement {
   const { page, frame } = useDisplayedPage();
   const { width, height } = size ?? page;
+  const pixelRatio = PixelRatio.get();
 
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y, w, h } = toScreenRect(rect, frame.get());
+    const { x, y, w, h } = snapRectToPixels(
+      toScreenRect(rect, frame.get()),
+      pixelRatio,
+    );
     return {
       transform: [
         // A view scales about its center.
