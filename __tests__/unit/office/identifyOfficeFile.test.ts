@@ -1,8 +1,10 @@
 import { createOfficeFile } from '../../../dev/fixtures/office/createOfficeFile';
-import { createZip } from '../../../dev/fixtures/office/officePackage';
+import {
+  createOleFile,
+  createZip,
+} from '../../../dev/fixtures/office/officePackage';
 import { identifyOfficeFile } from '../../../functions/src/office/identifyOfficeFile';
-import { OLE_SIGNATURE } from '../../../functions/src/office/signatures';
-import { withInputFile } from './withInputFile';
+import { withInputFile } from '../../support/withInputFile';
 
 const CENTRAL_DIRECTORY_SIGNATURE = Buffer.from('504b0102', 'hex');
 const UNCOMPRESSED_SIZE_OFFSET = 24;
@@ -11,20 +13,20 @@ function identifyBytes(bytes: Buffer) {
   return withInputFile(bytes, identifyOfficeFile);
 }
 
-function createOleFile(streamName: string) {
-  return Buffer.concat([
-    OLE_SIGNATURE,
-    Buffer.alloc(504),
-    Buffer.from(streamName, 'utf16le'),
-  ]);
-}
-
 test.each(['docx', 'xlsx', 'pptx'] as const)(
   'identifies %s from its bytes',
   async kind => {
     expect(await identifyBytes(await createOfficeFile(kind))).toBe(kind);
   },
 );
+
+test('accepts a package with a line break appended', async () => {
+  const docx = await createOfficeFile('docx');
+
+  expect(await identifyBytes(Buffer.concat([docx, Buffer.from('\n')]))).toBe(
+    'docx',
+  );
+});
 
 test('reports an encrypted package as needing a password', async () => {
   await expect(

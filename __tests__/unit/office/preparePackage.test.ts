@@ -1,20 +1,23 @@
 import { dirname } from 'node:path';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { gzipSync } from 'node:zlib';
 import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { createDocx } from '../../../dev/fixtures/office/documents';
-import { formatRelationships } from '../../../dev/fixtures/office/officePackage';
+import {
+  createOleFile,
+  formatRelationships,
+} from '../../../dev/fixtures/office/officePackage';
 import { withOfficePackage } from '../../../functions/src/office/officePackage';
 import { preparePackage } from '../../../functions/src/office/preparePackage';
 import { restrictIndirectCalls } from '../../../functions/src/office/sanitizing/sanitizeFormula';
-import { OLE_SIGNATURE } from '../../../functions/src/office/signatures';
 import {
   editXml,
   replaceElement,
 } from '../../../functions/src/office/xml/editXml';
 import { findElements } from '../../../functions/src/office/xml/scanXml';
-import { withInputFile } from './withInputFile';
+import { withInputFile } from '../../support/withInputFile';
 
 async function preparePart(name: string, content: Buffer) {
   const docx = await createDocx('', { parts: { [name]: content } });
@@ -27,9 +30,27 @@ async function preparePart(name: string, content: Buffer) {
 }
 
 test('empties a macro project', async () => {
-  const project = Buffer.concat([OLE_SIGNATURE, Buffer.from('Sub AutoOpen()')]);
+  const project = createOleFile('VBA');
 
   expect(await preparePart('word/vbaProject.bin', project)).toBe('');
+});
+
+test('empties a compressed SVG, whose links cannot be edited', async () => {
+  const svgz = gzipSync('<svg><image href="logo.png"/></svg>');
+
+  expect(await preparePart('word/logo.svgz', svgz)).toBe('');
+});
+
+test.each([
+  [
+    'an entity',
+    `<!DOCTYPE svg [<!ENTITY logo "<image href='logo.png'/>">]><svg>&logo;</svg>`,
+  ],
+  ['an encoding', '<?xml version="1.0" encoding="UTF-7"?><svg/>'],
+])('rejects XML that can hide markup in %s', async (_name, xml) => {
+  await expect(
+    preparePart('word/logo.svg', Buffer.from(xml)),
+  ).rejects.toMatchObject({ code: 'unreadable' });
 });
 
 test('redirects an external relationship that is encoded as UTF-16', async () => {
@@ -46,7 +67,7 @@ test('redirects an external relationship that is encoded as UTF-16', async () =>
     Buffer.from(xml, 'utf16le'),
   );
 
-  expect(prepared).toContain('Target="about:blank"');
+  expect(prepared).toContain('Target="about:blank');
   expect(prepared).not.toContain('UTF-16');
 });
 

@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { AppError } from '../../../core/errors';
+import { detectFileFormat, FILE_HEADER_BYTES } from '../../../core/fileKinds';
 import type { OfficeKind } from '../../../core/records/proofs';
 import {
   assertUnpackedSize,
@@ -9,7 +10,6 @@ import {
   withOfficePackage,
   type PackagePart,
 } from './officePackage';
-import { hasSignature, OLE_SIGNATURE } from './signatures';
 import { scanXml } from './xml/scanXml';
 
 const ENCRYPTED_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
@@ -40,9 +40,9 @@ async function readOfficeKind(
  */
 export async function identifyOfficeFile(path: string): Promise<OfficeKind> {
   const header = await buffer(
-    createReadStream(path, { end: OLE_SIGNATURE.length }),
+    createReadStream(path, { end: FILE_HEADER_BYTES }),
   );
-  if (hasSignature(header, OLE_SIGNATURE)) {
+  if (detectFileFormat(header) === 'ole') {
     throw (await readFile(path)).includes(ENCRYPTED_STREAM_NAME)
       ? new AppError('password', 'OOXML package is encrypted')
       : new AppError('unsupported', 'OLE container is not an OOXML package');

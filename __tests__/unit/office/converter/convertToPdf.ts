@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createInstalledKitConverter } from '../../../../dev/office/installedKitConverter';
 import { createSofficeConverter } from '../../../../dev/office/sofficeConverter';
 import { identifyOfficeFile } from '../../../../functions/src/office/identifyOfficeFile';
-import { withInputFile } from '../withInputFile';
+import { withInputFile } from '../../../support/withInputFile';
 
 const { OFFICE_KIT_DIRECTORY } = process.env;
 

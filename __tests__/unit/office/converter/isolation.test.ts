@@ -207,3 +207,14 @@ test('reads no workbook whose address a formula computes', async () => {
   expect(readPageTexts(pdf).join(' ')).not.toContain('Private');
   expect(onRequest).not.toHaveBeenCalled();
 });
+
+test('shows the saved value in every cell that shares a removed formula', async () => {
+  const xml = `<sheetData><row>
+    <c><f t="shared" ref="A1:B1" si="0">_xlfn.WEBSERVICE("${serverUrl}")</f><v>11</v></c>
+    <c><f t="shared" si="0"/><v>22</v></c>
+  </row></sheetData>`;
+
+  const pdf = await convertToPdf(await createXlsx([{ xml }]));
+
+  expect(readPageTexts(pdf)).toEqual(['11 22']);
+});

@@ -1,10 +1,11 @@
+import { omit } from 'es-toolkit';
 import type { PackagePart, PackageParts } from '../officePackage';
 import { parseRelationships } from '../relationships';
 import { replaceAttributes, type XmlEdit } from '../xml/editXml';
-import { getLocalName, scanXml, type XmlElement } from '../xml/scanXml';
-import { sanitizeFormula } from './sanitizeFormula';
+import { scanXml, type XmlElement } from '../xml/scanXml';
+import { createFormulaSanitizer } from './sanitizeFormula';
 
-const LINK_ATTRIBUTE_NAMES = ['href', 'src'];
+const LINK_ATTRIBUTE_PATTERN = /(^|:)(href|src)$/;
 const INTERNAL_LINK_PATTERN = /^\s*(#|data:)/;
 
 /**
@@ -21,27 +22,24 @@ async function redirectRelationships(
     .map(({ element }) =>
       replaceAttributes(element, {
         ...element.attributes,
-        Target: 'about:blank',
+        // Linked workbooks at one address would share their cached values.
+        Target: `about:blank?${encodeURIComponent(part.name)}`,
         TargetMode: 'External',
       }),
     );
 }
 
 /** SVG and VML name a picture's address in an attribute, with no relationship. */
-function isExternalLink([name, value = '']: [string, string?]): boolean {
-  return (
-    LINK_ATTRIBUTE_NAMES.includes(getLocalName(name)) &&
-    !INTERNAL_LINK_PATTERN.test(value)
-  );
-}
-
 function removeLinkAttributes(element: XmlElement): XmlEdit | null {
-  const attributes = Object.entries(element.attributes);
-  if (!attributes.some(isExternalLink)) {
-    return null;
-  }
-  const remaining = attributes.filter(attribute => !isExternalLink(attribute));
-  return replaceAttributes(element, Object.fromEntries(remaining));
+  const { attributes } = element;
+  const linkNames = Object.keys(attributes).filter(
+    name =>
+      LINK_ATTRIBUTE_PATTERN.test(name) &&
+      !INTERNAL_LINK_PATTERN.test(attributes[name] ?? ''),
+  );
+  return linkNames.length > 0
+    ? replaceAttributes(element, omit(attributes, linkNames))
+    : null;
 }
 
 /** The edits after which an XML part refers to nothing outside its package. */
@@ -52,6 +50,7 @@ export async function removeExternalReferences(
   if (part.name.toLowerCase().endsWith('.rels')) {
     return redirectRelationships(parts, part);
   }
+  const sanitizeFormula = createFormulaSanitizer();
   const edits: XmlEdit[] = [];
   await scanXml(part, element => {
     const edit = sanitizeFormula(element) ?? removeLinkAttributes(element);

@@ -42,18 +42,33 @@ export function restrictIndirectCalls(formula: string): string {
   });
 }
 
-export function sanitizeFormula(element: XmlElement): XmlEdit | null {
-  const { localName, parent, text } = element;
-  if (!FORMULA_ELEMENT_NAMES.has(localName)) {
-    return null;
-  }
-  const isExternal =
-    EXTERNAL_FUNCTION_PATTERN.test(text) ||
-    EXTERNAL_WORKBOOK_PATTERN.test(text);
-  if (isExternal && parent?.localName === 'c') {
-    // Without its formula, a cell shows the value that the author last saved.
-    return replaceElement(element, '');
-  }
-  const formula = restrictIndirectCalls(text);
-  return formula === text ? null : replaceText(element, formula);
+function isExternalFormula(formula: string): boolean {
+  return (
+    EXTERNAL_FUNCTION_PATTERN.test(formula) ||
+    EXTERNAL_WORKBOOK_PATTERN.test(formula)
+  );
+}
+
+/** One per part: the cells of a shared formula carry only its index, `si`, and not its text. */
+export function createFormulaSanitizer(): (
+  element: XmlElement,
+) => XmlEdit | null {
+  const externalSharedIndexes = new Set<string | undefined>();
+
+  return element => {
+    const { localName, attributes, parent, text } = element;
+    if (!FORMULA_ELEMENT_NAMES.has(localName)) {
+      return null;
+    }
+    const isExternal =
+      isExternalFormula(text) ||
+      (attributes.t === 'shared' && externalSharedIndexes.has(attributes.si));
+    if (isExternal && parent?.localName === 'c') {
+      externalSharedIndexes.add(attributes.si);
+      // Without its formula, a cell shows the value that the author last saved.
+      return replaceElement(element, '');
+    }
+    const formula = restrictIndirectCalls(text);
+    return formula === text ? null : replaceText(element, formula);
+  };
 }

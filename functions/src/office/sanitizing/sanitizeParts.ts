@@ -11,25 +11,12 @@ import {
   type PackageParts,
 } from '../officePackage';
 import { readMainPart, readRelationships } from '../relationships';
-import { hasSignature, OLE_SIGNATURE, ZIP_SIGNATURE } from '../signatures';
 import { writeArchive, type ArchiveEntry } from '../writeArchive';
-import { createXmlDecoder } from '../xml/decodeXml';
 import { editXml, type XmlEdit } from '../xml/editXml';
+import { classifyPart } from './classifyPart';
 import { removeExternalReferences } from './removeExternalReferences';
 
 const MAX_SUBDOCUMENT_COUNT = 200;
-
-/**
- * Macro projects, embedded documents and PostScript programs. An embedded
- * object is drawn from its preview picture, which is a separate part.
- */
-const ACTIVE_CONTENT_SIGNATURES = [
-  OLE_SIGNATURE,
-  ZIP_SIGNATURE,
-  Buffer.from('{\\rtf'),
-  Buffer.from('%!PS'),
-  Buffer.from('c5d0d3c6', 'hex'),
-];
 
 /** Shared by a package and its subdocuments, so that the limits cover their total. */
 export interface SanitizingContext {
@@ -45,12 +32,12 @@ async function sanitizePart(
   part: PackagePart,
 ): Promise<ArchiveEntry> {
   const { name } = part;
-  const header = await readPartHeader(part);
-  if (ACTIVE_CONTENT_SIGNATURES.some(item => hasSignature(header, item))) {
+  const category = classifyPart(await readPartHeader(part));
+  if (category === 'active') {
+    // An embedded object is still drawn, from its preview picture.
     return { name, content: Buffer.alloc(0) };
   }
-  const isXml = /^\s*(<[?!\w]|$)/.test(createXmlDecoder(header).decode(header));
-  if (!isXml) {
+  if (category === 'binary') {
     const chunks = part.readChunks();
     return {
       name,

@@ -1,6 +1,11 @@
-import { SaxesParser } from 'saxes';
+import { SaxesParser, type XMLDecl } from 'saxes';
 import type { PackagePart } from '../officePackage';
 import { decodeXml } from './decodeXml';
+
+const SUPPORTED_ENCODING_PATTERN =
+  /^(utf-?(8|16)|(us-)?ascii|iso-8859|windows-125)/i;
+/** Illustrator's SVG files declare entities, but only for namespace URIs. */
+const HIDDEN_MARKUP_PATTERN = /<!ATTLIST|<!ENTITY[^>]*[<&]|href|&#/;
 
 /** Offsets are character positions in the decoded part. */
 export interface XmlElement {
@@ -17,12 +22,20 @@ export interface XmlElement {
   endOffset: number;
 }
 
-export function getLocalName(qualifiedName: string): string {
-  return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-}
-
 export function isXmlTrue(value: string | undefined): boolean {
   return value === '1' || value === 'true';
+}
+
+function assertSupportedEncoding({ encoding = 'UTF-8' }: XMLDecl): void {
+  if (!SUPPORTED_ENCODING_PATTERN.test(encoding)) {
+    throw new Error(`XML encoding ${encoding} is not supported`);
+  }
+}
+
+function assertNoHiddenMarkup(doctype: string): void {
+  if (HIDDEN_MARKUP_PATTERN.test(doctype)) {
+    throw new Error('DOCTYPE declares elements or attributes');
+  }
 }
 
 /** Streams the part and calls `visitElement` at each end tag, so children come first. */
@@ -49,10 +62,12 @@ export async function scanXml(
 
   // Excel's own VML parts are not well-formed, so LibreOffice judges syntax errors.
   parser.on('error', () => {});
+  parser.on('xmldecl', assertSupportedEncoding);
+  parser.on('doctype', assertNoHiddenMarkup);
   parser.on('text', appendText);
   parser.on('cdata', appendText);
   parser.on('opentag', ({ name, attributes, isSelfClosing }) => {
-    const localName = getLocalName(name);
+    const localName = name.slice(name.indexOf(':') + 1);
     current = {
       prefix: name.slice(0, -localName.length),
       localName,
