@@ -37,18 +37,20 @@ function wrapGlyphs(glyphs: Glyph[], maxWidth: number): Glyph[][] {
 /** fontkit reverses a right-to-left run, so the spaces between its words stay inside it. */
 function groupIntoRuns(glyphs: Glyph[]): TextRun[] {
   const runs: TextRun[] = [];
-  for (const [index, { character }] of glyphs.entries()) {
+  for (const [index, { character, font }] of glyphs.entries()) {
     const run = runs.at(-1);
-    const decidingGlyph =
-      (character === ' ' && glyphs[index + 1]) || glyphs[index];
-    const continuesRun =
-      run?.font === decidingGlyph.font &&
-      run.isRightToLeft === RIGHT_TO_LEFT_PATTERN.test(decidingGlyph.character);
-    if (continuesRun) {
+    const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(character);
+    const isInnerSpace =
+      character === ' ' &&
+      run?.isRightToLeft &&
+      RIGHT_TO_LEFT_PATTERN.test(glyphs.at(index + 1)?.character ?? '');
+    if (
+      isInnerSpace ||
+      (run?.font === font && run.isRightToLeft === isRightToLeft)
+    ) {
       run.text += character;
     } else {
-      const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(character);
-      runs.push({ text: character, font: glyphs[index].font, isRightToLeft });
+      runs.push({ text: character, font, isRightToLeft });
     }
   }
   return runs;

@@ -9,6 +9,7 @@ import {
   setFillingColor,
   type PDFPage,
 } from '@cantoo/pdf-lib';
+import { detectFileFormat } from '../../../../core/fileKinds';
 import { PAGE_LONG_EDGE_PX } from '../../../../core/limits';
 import type { ReviewPage } from '../../../../core/records/review';
 import { colors } from '../../../../core/theme';
@@ -68,11 +69,12 @@ async function createImageDocument(
 ): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
   const images = await Promise.all(
-    pages.map(async ({ imageKey, hasTransparency }) => {
+    pages.map(async ({ imageKey }) => {
       const bytes = await objectStore.getObject(imageKey);
-      return hasTransparency
-        ? embedPageImage(document, bytes, PAGE_LONG_EDGE_PX)
-        : document.embedJpg(bytes);
+      // The copy is needed because embedJpg ignores the offset of a pooled Buffer.
+      return detectFileFormat(bytes) === 'jpeg'
+        ? document.embedJpg(new Uint8Array(bytes))
+        : embedPageImage(document, bytes, PAGE_LONG_EDGE_PX);
     }),
   );
   for (const image of images) {
