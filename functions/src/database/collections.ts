@@ -64,7 +64,8 @@ export function getCollection<Name extends CollectionName>(
   firestore: Firestore,
   name: Name,
 ): CollectionReference<Collections[Name], Collections[Name]> {
-  return firestore.collection(name) as CollectionReference<
+  const collection: unknown = firestore.collection(name);
+  return collection as CollectionReference<
     Collections[Name],
     Collections[Name]
   >;

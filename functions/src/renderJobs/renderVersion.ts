@@ -5,14 +5,13 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { AppError } from '../../../core/errors';
 import type { Page, Version } from '../../../core/records/proofs';
-import { getPageId } from '../database/ids';
-import type { OpenDocument, RenderedPage } from '../rendering/types';
+import type { OpenDocument } from '../rendering/types';
 import type { BaseServices, RenderingServices } from '../services';
 import { withTemporaryDirectory } from '../temporaryDirectory';
 import { getAttemptPrefixes } from './attemptPrefixes';
-import { createProgressReporter } from './createProgressReporter';
 import { moveOriginalFromStaging } from './moveOriginalFromStaging';
 import type { Attempt } from './renderJob';
+import { storePages } from './storePages';
 
 export interface RenderResult extends Pick<
   Version,
@@ -39,50 +38,6 @@ async function hashFile(path: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(path), hash);
   return hash.digest('hex');
-}
-
-async function storePage(
-  { objectStore }: BaseServices,
-  attempt: Attempt,
-  { image, thumbnail, ...properties }: RenderedPage,
-): Promise<Page> {
-  const { ownerId, fileId, versionId } = attempt.job;
-  const baseKey = `${getAttemptPrefixes(attempt).images}${properties.index}`;
-  const imageKey = `${baseKey}.${image.extension}`;
-  const thumbnailKey = `${baseKey}-thumbnail.${thumbnail.extension}`;
-  await Promise.all([
-    objectStore.putObject(imageKey, image.bytes, image.contentType),
-    objectStore.putObject(thumbnailKey, thumbnail.bytes, thumbnail.contentType),
-  ]);
-  const id = getPageId(versionId, properties.index);
-  return {
-    ...properties,
-    id,
-    ownerId,
-    fileId,
-    versionId,
-    imageKey,
-    thumbnailKey,
-  };
-}
-
-async function storePages(
-  services: BaseServices,
-  attempt: Attempt,
-  document: OpenDocument,
-): Promise<Page[]> {
-  const reportProgress = createProgressReporter(
-    services,
-    attempt.job.id,
-    document.pageCount,
-  );
-  const pages: Page[] = [];
-  await document.renderPages(async renderedPage => {
-    const page = await storePage(services, attempt, renderedPage);
-    pages[page.index] = page;
-    await reportProgress(page);
-  });
-  return pages;
 }
 
 async function storeConvertedPdf(
