@@ -44,14 +44,25 @@ describe('color', () => {
     );
   });
 
-  test('converts 16-bit Lab', async () => {
-    const pixel = Uint16Array.of(0.425 * 65_535, 66 * 256, 36 * 256);
-
+  test.each([
+    [8, Uint8Array.of(0.425 * 255, 66, 36)],
+    [16, Uint16Array.of(0.425 * 65_535, 66 * 256, 36 * 256)],
+  ])('converts %i-bit Lab', async (_, pixel) => {
     expectColor(
       await renderColor(createFlatTiff({ colorSpace: 'lab', pixel })),
       BRAND_RED,
       8,
     );
+  });
+
+  test('shows a 16-bit CMYK tint as the same 8-bit tint', async () => {
+    const tint = Uint8Array.of(128, 30, 0, 10);
+    const renderTint = (pixel: Uint8Array | Uint16Array) =>
+      renderColor(createFlatTiff({ colorSpace: 'cmyk', pixel }));
+
+    expect(
+      await renderTint(Uint16Array.from(tint, value => value * 257)),
+    ).toEqual(await renderTint(tint));
   });
 
   test('expands grayscale with alpha to RGBA', async () => {
@@ -70,6 +81,8 @@ describe('extra TIFF channels', () => {
     ['cmyk', [255, 0, 0, 0, 0], ['spot'], CYAN_INK],
     ['cmyk', [255, 0, 0, 0, 0, 90], ['spot', 'spot'], CYAN_INK],
     ['cmyk', [255, 0, 0, 0, 128], ['alpha'], [0, 174, 239, 128]],
+    ['lab', [255, 0, 0, 255], ['alpha'], WHITE],
+    ['lab', [255, 0, 0, 0], ['spot'], WHITE],
     ['rgb', [255, 0, 0, 0], ['spot'], RED],
     ['rgb', [255, 0, 0, 128, 0], ['alpha', 'spot'], [255, 0, 0, 128]],
   ] as const)(

@@ -28,9 +28,11 @@ export async function openImageSource(
     const page = pages[pageIndex];
     const size = { width: viewport.region.w, height: viewport.region.h };
     const samples = await decodeImage(page, viewport).catch(throwUnreadable);
-    return page.isDeviceCmyk
-      ? convertCmykSamples(pool, samples, size)
-      : { ...size, channels: page.hasAlpha ? 4 : 3, pixels: samples };
+    if (page.isDeviceCmyk) {
+      return convertCmykSamples(pool, samples, size);
+    }
+    const isRgb = samples.length === size.width * size.height * 3;
+    return { ...size, channels: isRgb ? 3 : 4, pixels: samples };
   }
 
   return {

@@ -18,6 +18,11 @@ import {
   getImagePageDimensions,
   POINTS_PER_INCH,
 } from '../pageDimensions';
+import {
+  describeChannels,
+  MAX_CHANNEL_COUNT,
+  type ImageChannels,
+} from './imageChannels';
 import { readTiffDirectories, type TiffDirectory } from './tiffDirectories';
 
 // Software writes these by default, at 1x to 3x scale, so they imply no print size.
@@ -25,21 +30,14 @@ const SCREEN_DPI_VALUES = [72, 96, 144, 192, 216];
 // Leaves room for the thumbnails and pyramid levels of every page.
 const MAX_TIFF_DIRECTORIES = 20 * MAX_PAGE_COUNT;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
-/** The most that Photoshop allows, spot inks and saved selections included. */
-export const MAX_CHANNEL_COUNT = 56;
 
-export interface ImagePage {
+export interface ImagePage extends ImageChannels {
   inputPath: string;
   kind: ImageKind;
   /** Index among all of a TIFF's directories; 0 for other kinds. */
   directoryIndex: number;
   dimensions: PageDimensions;
   printFacts: PrintFacts;
-  /** CMYK without a color profile. */
-  isDeviceCmyk: boolean;
-  hasAlpha: boolean;
-  /** Extra channels that are not transparency: spot inks or saved selections. */
-  hasAuxiliaryChannels: boolean;
 }
 
 /** Only a TIFF has several pages. Animation frames and layers are not pages. */
@@ -97,10 +95,6 @@ async function readImagePage(
   }
   const { density } = metadata;
   const dpi = density && !SCREEN_DPI_VALUES.includes(density) ? density : null;
-  const usesCmyk = metadata.space === 'cmyk';
-  const hasAlpha = directory?.extraChannelCount
-    ? directory.hasAlpha
-    : metadata.hasAlpha;
   return {
     inputPath,
     kind,
@@ -108,16 +102,13 @@ async function readImagePage(
     dimensions: measurePage(metadata, directory?.pixelAspectRatio ?? 1, dpi),
     printFacts: {
       ...EMPTY_PRINT_FACTS,
-      usesCmyk,
+      usesCmyk: metadata.space === 'cmyk',
       lowResolutionImages:
         dpi && dpi < MIN_PRINT_IMAGE_DPI
           ? [{ dpi, bounds: { x: 0, y: 0, w: 1, h: 1 } }]
           : [],
     },
-    isDeviceCmyk: usesCmyk && !metadata.hasProfile,
-    hasAlpha,
-    hasAuxiliaryChannels:
-      (directory?.extraChannelCount ?? 0) > Number(hasAlpha),
+    ...describeChannels(metadata, directory),
   };
 }
 
