@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -122,6 +122,26 @@ describe('threads', () => {
     await selectOption('Resolved 1');
     expect(screen.getByText('Logo too small')).toBeOnTheScreen();
   });
+
+  it('closes the sheet when its handle is dragged down', async () => {
+    await openViewer(createServices(), AT_THREAD);
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('sheet-drag'), [
+        { state: State.END, translationY: 120 },
+      ]),
+    );
+    await findButton('Comments');
+    expect(screen.queryByTestId('thread-panel')).not.toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    it('closes the sheet, not the screen, on the back button', async () => {
+      await openViewer(createServices(), AT_THREAD);
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(screen.queryByTestId('thread-panel')).not.toBeOnTheScreen();
+      expect(screen.getByTestId('page-viewport')).toBeOnTheScreen();
+    });
+  }
 
   it('hides the marks', async () => {
     await openViewer(createServices());
