@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { toPercentBox } from '../../../core/compare/rects';
 import type { PlacedImage } from '../../../core/signOff/printCheck';
 import { colors } from '../../../core/theme';
 import AppText from '../AppText';
@@ -35,15 +36,7 @@ export default function ImageLocationSheet({
         />
         <View
           testID="image-outline"
-          style={[
-            styles.outline,
-            {
-              left: `${bounds.x * 100}%`,
-              top: `${bounds.y * 100}%`,
-              width: `${bounds.w * 100}%`,
-              height: `${bounds.h * 100}%`,
-            },
-          ]}
+          style={[styles.outline, toPercentBox(bounds)]}
         />
       </View>
       <AppText color="textOnRaised">
