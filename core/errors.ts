@@ -54,6 +54,7 @@ export const ERROR_CODES = [
   'version-superseded',
   'version-processing',
   'version-decided',
+  'statement-changed',
   'thread-deleted',
   'thread-limit',
   'not-author',

@@ -31,6 +31,8 @@ const verdictSchema = logEntrySchema
 export const reviewerDecisionSchemas = {
   submitDecision: verdictSchema.safeExtend({
     openedPageIndexes: pageIndexesSchema,
+    /** A precondition: the server rejects the request if it would log a different sentence. */
+    displayedStatement: z.string().optional(),
   }),
 };
 

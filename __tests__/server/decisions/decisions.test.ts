@@ -191,3 +191,15 @@ describe("the owner's actions", () => {
     ).rejects.toMatchObject({ code: 'rejection-not-standing' });
   });
 });
+
+test('a statement displayed before a rename is not logged as the new one', async () => {
+  const { owner, proof, reviewer } = await startReview(backend);
+  const displayedStatement = 'I approve version 1 of “Carton” as shown.';
+  await owner.call('renameFile', {
+    fileId: proof.file.id,
+    name: 'Carton, 10,000 copies',
+  });
+  await expect(
+    reviewer.call('submitDecision', buildInput(proof, { displayedStatement })),
+  ).rejects.toMatchObject({ code: 'statement-changed' });
+});

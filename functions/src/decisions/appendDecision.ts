@@ -30,6 +30,7 @@ export interface DecisionRequest extends Pick<
   clientId: string;
   author: Authorship;
   note: string;
+  displayedStatement?: string;
   /** Runs inside the transaction, so it may validate against the current log. */
   resolveSubject: (log: Decision[]) => DecisionSubject;
 }
@@ -73,6 +74,26 @@ async function readOpenThreadIds(
     .where('resolved', '==', false)
     .get();
   return [...new Set(getRecords(snapshot).map(comment => comment.threadId))];
+}
+
+function resolveStatement(
+  { file, version }: VersionContext,
+  { action, locale, displayedStatement }: DecisionRequest,
+  { subjectName }: DecisionSubject,
+): string {
+  const statement = formatDecisionStatement(getTranslator(locale, 'common'), {
+    action,
+    fileName: file.name,
+    versionNo: version.number,
+    subjectName,
+  });
+  if (displayedStatement !== undefined && displayedStatement !== statement) {
+    throw new AppError(
+      'statement-changed',
+      `displayedStatement does not match the name of file ${file.id}`,
+    );
+  }
+  return statement;
 }
 
 function writeEntry(
@@ -143,7 +164,7 @@ export async function appendDecision(
       };
     }
 
-    const { file, version } = context;
+    const { file } = context;
     const sha256 = requireDecidableDigest(context);
     const subject = request.resolveSubject(log);
     const entry: Decision = {
@@ -158,12 +179,7 @@ export async function appendDecision(
       note: request.note || null,
       sha256,
       locale,
-      statement: formatDecisionStatement(getTranslator(locale, 'common'), {
-        action,
-        fileName: file.name,
-        versionNo: version.number,
-        subjectName: subject.subjectName,
-      }),
+      statement: resolveStatement(context, request, subject),
       openedPageIndexes: request.openedPageIndexes,
       openThreadIds,
       createdAt: getCurrentTime(),

@@ -39,20 +39,21 @@ export function DecisionDialog({
   const file = useReviewStore(review => review.file);
   const reviewerName = useReviewStore(review => review.reviewer?.displayName);
   const note = useDraftStore(state => state.decisionNotes[verdict]);
-  const { mutate, reset, isPending, error } = useSubmitDecision(
-    version.id,
-    verdict,
-  );
-
   const { number } = version;
-  const blockingError = findBlockingError(file, version.id);
-  const errorCode = blockingError ?? (error && getErrorCode(error));
   const statement = formatDecisionStatement(translateCommon, {
     action: verdict,
     fileName: file.name,
     versionNo: number,
     subjectName: null,
   });
+  const { mutate, reset, isPending, error } = useSubmitDecision(
+    version.id,
+    verdict,
+    statement,
+  );
+
+  const blockingError = findBlockingError(file, version.id);
+  const errorCode = blockingError ?? (error && getErrorCode(error));
   const submitButton = (
     <SubmitButton
       variant={verdict === 'approved' ? 'primary' : 'danger'}

@@ -18,6 +18,7 @@ export const DECISION_BAR_ID = 'decision-bar';
 export function useSubmitDecision(
   versionId: string,
   verdict: Verdict,
+  displayedStatement: string,
 ): UseMutationResult<ReviewDecision, Error, string> {
   const { i18n } = useTranslation();
   const [clientId] = useState(createClientId);
@@ -33,6 +34,7 @@ export function useSubmitDecision(
         note: parseText(noteField, note),
         locale: matchLocale([i18n.language]),
         openedPageIndexes,
+        displayedStatement,
       }),
     onSuccess: entry => {
       applyChanges({ decisions: [entry] });
