@@ -85,7 +85,7 @@ describe('the first response', () => {
         "connect-src 'self'",
         `img-src data: ${origin}`,
         "base-uri 'none'",
-        "form-action 'none'",
+        "form-action 'self'",
         "frame-ancestors 'none'",
       ],
     );

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, onRequest, type Request } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { once } from 'es-toolkit';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../operations/runOperation';
 import { createStoreNoticeApp } from '../billing/createStoreNoticeApp';
 import { runDeletionJob } from '../deletion/runDeletionJob';
+import { getAnonymousCaller } from '../operations/getAnonymousCaller';
 import { createReviewApp } from '../reviewPage/createReviewApp';
 import type { ApiServices } from '../services';
 import { runSweep } from '../sweep/runSweep';
@@ -28,12 +29,6 @@ const BACKGROUND_OPTIONS = {
   timeoutSeconds: 540,
 } as const;
 
-/** Google's front end appends the peer's address; a client can forge the earlier entries. */
-function getClientAddress(request: Request): string {
-  const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1);
-  return forwardedAddress?.trim() ?? request.socket.remoteAddress ?? '';
-}
-
 /** `createServices` runs on first use, because secrets are unreadable at deploy time. */
 export function defineApiFunctions(
   createServices: () => ApiServices,
@@ -51,7 +46,7 @@ export function defineApiFunctions(
         runCallable(
           runSignInOperation(
             getServices(),
-            { ipAddress: getClientAddress(rawRequest) },
+            getAnonymousCaller(rawRequest),
             data ?? {},
           ),
         ),

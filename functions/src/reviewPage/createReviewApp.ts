@@ -9,6 +9,7 @@ import { sendDeleteAccountPage } from './sendDeleteAccountPage';
 import { sendErrorPage } from './sendErrorPage';
 import { sendReviewPage } from './sendReviewPage';
 import { loadSite } from './site';
+import { submitDeletionForm } from './submitDeletionForm';
 import { sendTranslations } from './translations';
 
 /**
@@ -42,6 +43,11 @@ export function createReviewApp(
   app.get('/delete-account', (request, response) =>
     sendDeleteAccountPage(site, request, response),
   );
+  app.post('/delete-account', (request, response) => {
+    void submitDeletionForm(services, request).then(formState =>
+      sendDeleteAccountPage(site, request, response, formState),
+    );
+  });
   app.get('/r/:token', (request, response) => {
     void sendReviewPage(services, site, request, response);
   });

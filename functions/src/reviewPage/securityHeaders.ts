@@ -35,7 +35,7 @@ export function formatContentSecurityPolicy(
     `style-src 'sha256-${hash('sha256', stylesheet, 'base64')}'`,
     ...resourceDirectives,
     "base-uri 'none'",
-    "form-action 'none'",
+    "form-action 'self'",
     "frame-ancestors 'none'",
   ].join('; ');
 }

@@ -56,9 +56,9 @@
   & p {
     color: var(--color-text-on-raised);
   }
-  & ol {
+  & form {
     display: grid;
-    gap: var(--space-sm);
-    padding-left: var(--space-xl);
+    gap: var(--space-md);
+    max-width: 24rem;
   }
 }
