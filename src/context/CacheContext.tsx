@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import { createAppCache, type AppCache } from '../cache/appCache';
+import { logError } from '../utils/logError';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -33,6 +34,20 @@ export function CacheProvider({ children }: PropsWithChildren): ReactElement {
     });
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => {
+    function restartConnection(isResumed: boolean): void {
+      if (isResumed) {
+        services.backend.restartConnection().catch(logError);
+      }
+    }
+    const unsubscribeFromNetwork = onlineManager.subscribe(restartConnection);
+    const unsubscribeFromFocus = focusManager.subscribe(restartConnection);
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromFocus();
+    };
+  }, [services.backend]);
 
   return (
     <PersistQueryClientProvider

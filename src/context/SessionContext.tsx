@@ -1,15 +1,14 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import {
   createContext,
   use,
   useEffect,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { getUserQuery } from '../api/account';
 import LaunchState from '../components/LaunchState';
 import type { User } from '../../core/records/accounts';
+import { useUserId } from '../hooks/session/useUserId';
 import { useRecord } from '../hooks/useRecords';
 import { logError } from '../utils/logError';
 import { useCache } from './CacheContext';
@@ -22,14 +21,10 @@ const SessionContext = createContext<User | null>(null);
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const { backend } = useServices();
   const cache = useCache();
-  const isRestoringCache = useIsRestoring();
-  // Undefined until the stored session has been read.
-  const [userId, setUserId] = useState<string | null>();
+  const userId = useUserId();
   const userQuery = useRecord(userId ? getUserQuery(userId) : null);
-  const isSignedOut = userId === null && !isRestoringCache;
+  const isSignedOut = userId === null;
   const isAccountDeleted = userQuery.data === null;
-
-  useEffect(() => backend.watchUserId(setUserId), [backend]);
 
   useEffect(() => {
     if (isSignedOut) {

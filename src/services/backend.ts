@@ -22,7 +22,10 @@ export interface RecordQuery<Name extends OwnerCollectionName> {
 }
 
 export interface Backend {
-  /** Calls `listener` once the stored session is loaded, then on every change. */
+  /**
+   * Calls `listener` once the stored session is loaded, then on every change.
+   * Loading includes a network request, and the other methods wait for it.
+   */
   watchUserId(listener: (userId: string | null) => void): Unsubscribe;
   signInWithToken(customToken: string): Promise<void>;
   signOut(): Promise<void>;
@@ -33,5 +36,7 @@ export interface Backend {
     onRecords: (records: OwnerCollections[Name][]) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
+  /** Reopens the connection of every `watchRecords` listener without delay. */
+  restartConnection(): Promise<void>;
   updatePreferences(preferences: Partial<UserPreferences>): Promise<void>;
 }

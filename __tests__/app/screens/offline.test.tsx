@@ -150,6 +150,52 @@ describe('a cold start without a connection', () => {
   });
 });
 
+describe('a cold start while the session is still loading', () => {
+  let reportUserId: (userId: string | null) => void;
+
+  beforeEach(() => {
+    services.backend.setConnected(false);
+    jest.spyOn(services.backend, 'watchUserId').mockImplementation(listener => {
+      reportUserId = listener;
+      return () => {};
+    });
+    renderApp(services);
+  });
+
+  test('opens the cached Files list', async () => {
+    expect(await screen.findByText('Coffee box')).toBeOnTheScreen();
+  });
+
+  test('returns to Sign in when the session turns out to be revoked', async () => {
+    await screen.findByText('Coffee box');
+
+    act(() => reportUserId(null));
+
+    expect(await findButton('Send code')).toBeOnTheScreen();
+  });
+});
+
+describe('the database connection', () => {
+  test('restarts on reconnect', async () => {
+    restartOffline();
+    await screen.findByText('Coffee box');
+
+    setOnline(services, true);
+
+    expect(services.backend.restartConnection).toHaveBeenCalledTimes(1);
+  });
+
+  test('restarts on return to the foreground', async () => {
+    renderApp(services);
+    await screen.findByText('Coffee box');
+
+    setAppState('background');
+    setAppState('active');
+
+    expect(services.backend.restartConnection).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('reloading', () => {
   test('happens on reconnect', async () => {
     restartOffline();

@@ -31,6 +31,7 @@ export function createInMemoryBackend(initialUserId: string | null) {
       listener(currentUserId);
       return () => sessionListeners.delete(listener);
     },
+    restartConnection: jest.fn().mockResolvedValue(undefined),
     signInWithToken: async () => setUserId(OWNER_ID),
     signOut: async () => setUserId(null),
     updatePreferences: async preferences =>

@@ -5,7 +5,9 @@ import {
 } from 'firebase/auth';
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   limit,
   onSnapshot,
   orderBy,
@@ -14,6 +16,7 @@ import {
   where,
   type Firestore,
   type Query,
+  type Unsubscribe,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { AppError } from '../../../core/errors';
@@ -67,6 +70,7 @@ export function createFirebaseBackend({
     },
 
     async callOperation(name, input) {
+      await auth.authStateReady();
       // When a token refresh fails, the SDK sends the call without a token. The
       // server would answer `unauthenticated`, and the app would sign out.
       await auth.currentUser?.getIdToken().catch(throwAppError);
@@ -79,19 +83,41 @@ export function createFirebaseBackend({
     },
 
     watchRecords(recordQuery, onRecords, onError) {
-      return onSnapshot(
-        buildQuery(firestore, requireUserId(), recordQuery),
-        { includeMetadataChanges: true },
-        snapshot => {
-          if (!snapshot.metadata.fromCache) {
-            onRecords(snapshot.docs.map(document => document.data()));
-          }
-        },
-        error => onError(convertFirebaseError(error)),
-      );
+      let isStopped = false;
+      let unsubscribe: Unsubscribe | undefined;
+
+      function startListener(): void {
+        if (isStopped) {
+          return;
+        }
+        unsubscribe = onSnapshot(
+          buildQuery(firestore, requireUserId(), recordQuery),
+          { includeMetadataChanges: true },
+          snapshot => {
+            if (!snapshot.metadata.fromCache) {
+              onRecords(snapshot.docs.map(document => document.data()));
+            }
+          },
+          error => onError(convertFirebaseError(error)),
+        );
+      }
+
+      auth.authStateReady().then(startListener).catch(onError);
+      return () => {
+        isStopped = true;
+        unsubscribe?.();
+      };
+    },
+
+    // Firestore detects a restored network only in browsers. On a phone it would
+    // wait out its retry backoff, which grows to about a minute.
+    async restartConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
     },
 
     async updatePreferences(preferences) {
+      await auth.authStateReady();
       const reference = doc(firestore, 'users', requireUserId());
       // Offline, a plain write is queued indefinitely; a transaction fails.
       await runTransaction(firestore, transaction =>
