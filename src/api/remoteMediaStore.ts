@@ -1,6 +1,8 @@
 import DataLoader from 'dataloader';
+import { retry } from 'es-toolkit';
 import { createClientId } from '../../core/clientId';
-import { MAX_KEYS_PER_SIGNING_REQUEST } from '../../core/limits';
+import { isTransientError } from '../../core/errors';
+import { MAX_KEYS_PER_SIGNING_REQUEST, SECOND_MS } from '../../core/limits';
 import type {
   OperationClient,
   OwnerOperationName,
@@ -10,6 +12,13 @@ import type { MediaStore } from '../services/mediaStore';
 
 /** Long enough to collect the image keys of one screen into one request. */
 const SIGNING_BATCH_WINDOW_MS = 15;
+
+/** `completeUpload` is idempotent. Sending the file again instead could add a duplicate version. */
+const COMPLETION_RETRY_OPTIONS = {
+  retries: 3,
+  delay: SECOND_MS,
+  shouldRetry: isTransientError,
+};
 
 export function createRemoteMediaStore(
   callOperation: OperationClient<OwnerOperationName>,
@@ -48,7 +57,10 @@ export function createRemoteMediaStore(
       );
       try {
         await uploadFile(file, destination, options);
-        return await callOperation('completeUpload', { uploadId });
+        return await retry(
+          () => callOperation('completeUpload', { uploadId }),
+          COMPLETION_RETRY_OPTIONS,
+        );
       } catch (error) {
         // If this fails too, the next upload replaces the reservation.
         await discardUpload(uploadId).catch(() => undefined);

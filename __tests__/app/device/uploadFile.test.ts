@@ -1,3 +1,4 @@
+import { nativeKeepAwake } from './support/nativeModules';
 import {
   installSessionTransport,
   installXhrTransport,
@@ -100,3 +101,22 @@ test('has no timeout while bytes are being sent', async () => {
 
   await expect(upload).resolves.toBeUndefined();
 });
+
+test('disables the screen lock while sending', () => {
+  void startUpload();
+
+  expect(nativeKeepAwake.activate).toHaveBeenCalledTimes(1);
+  expect(nativeKeepAwake.deactivate).not.toHaveBeenCalled();
+});
+
+test.each([200, 500])(
+  'restores the screen lock after status %i',
+  async statusCode => {
+    const upload = startUpload();
+
+    transport.finishRequest(statusCode);
+    await Promise.allSettled([upload]);
+
+    expect(nativeKeepAwake.deactivate).toHaveBeenCalledTimes(1);
+  },
+);

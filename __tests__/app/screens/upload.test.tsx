@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../../core/errors';
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../core/limits';
 import { navigationRef } from '../../../src/navigation/navigationRef';
@@ -151,6 +151,25 @@ describe('New file', () => {
     act(() => putOriginal.mock.calls[0][2].onProgress(0.5));
 
     expect(await screen.findByText('Uploading… 4 of 8 MB')).toBeOnTheScreen();
+  });
+
+  test('leaves a screen that was opened during processing on top', async () => {
+    acceptUpload(1);
+    await submitNewFile();
+    await screen.findByText(/7 of 12/);
+    act(() => navigationRef.navigate('Plan'));
+
+    services.backend.putRecords(buildProof());
+    await waitFor(() =>
+      expect(
+        screen.queryAllByText(/7 of 12/, { includeHiddenElements: true })
+          .length,
+      ).toBe(0),
+    );
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Plan');
+    act(() => navigationRef.goBack());
+    expect(await findButton('Share')).toBeOnTheScreen();
   });
 
   test('Cancel aborts the transfer and returns to the form', async () => {

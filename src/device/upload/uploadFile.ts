@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { debounce, mapKeys } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { AppError } from '../../../core/errors';
@@ -36,6 +40,8 @@ export const uploadFile: FileUploader = async (
   const restartIdleTimeout = debounce(task.cancelUpload, IDLE_TIMEOUT_MS);
   restartIdleTimeout();
   signal.addEventListener('abort', task.cancelUpload);
+  // The automatic screen lock would suspend the app and close its connections.
+  activateKeepAwake();
 
   let statusCode: number;
   try {
@@ -43,6 +49,7 @@ export const uploadFile: FileUploader = async (
   } catch (cause) {
     throw new AppError('upload-failed', String(cause), { cause });
   } finally {
+    deactivateKeepAwake();
     restartIdleTimeout.cancel();
     signal.removeEventListener('abort', task.cancelUpload);
   }

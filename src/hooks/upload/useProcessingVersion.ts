@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { RefusalCode } from '../../../core/errors';
 import type { CompletedUpload } from '../../../core/operations/files';
@@ -9,7 +10,7 @@ import { logError } from '../../utils/logError';
 import { useRecord } from '../useRecords';
 
 interface ProcessingCallbacks {
-  /** The version is ready or has failed. */
+  /** The version is ready or has failed. Deferred while another screen is on top. */
   onFinished: (version: Version) => void;
   onRefused: (code: RefusalCode) => void;
 }
@@ -27,6 +28,7 @@ export function useProcessingVersion(
   { onFinished, onRefused }: ProcessingCallbacks,
 ): ProcessingVersion {
   const { mediaStore } = useServices();
+  const isFocused = useIsFocused();
   const { data: version } = useRecord(
     completedUpload ? getVersionQuery(completedUpload.versionId) : null,
     TRANSIENT,
@@ -39,10 +41,10 @@ export function useProcessingVersion(
   const notifyRefused = useEffectEvent(onRefused);
 
   useEffect(() => {
-    if (version && version.renderState !== 'processing') {
+    if (isFocused && version && version.renderState !== 'processing') {
       notifyFinished(version);
     }
-  }, [version]);
+  }, [isFocused, version]);
 
   useEffect(() => {
     if (upload?.refusalCode) {

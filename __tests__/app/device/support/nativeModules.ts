@@ -36,14 +36,26 @@ export const nativeBilling = {
   finishTransaction: jest.fn(),
   onPurchasesChanged: createNativeEvent(),
 };
+export const nativeKeepAwake = { activate: jest.fn(), deactivate: jest.fn() };
+export const nativeAsyncStorage = { getValues: jest.fn() };
+export const nativeClipboard = {
+  setString: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+export const nativeLocalize = { getLocales: jest.fn() };
 export const nativeSettings: Record<string, string | undefined> = {};
 
 Object.assign(NativeModules, {
   ImagePicker: nativeImagePicker,
+  ReactNativeKCKeepAwake: nativeKeepAwake,
+  RNAsyncStorage: nativeAsyncStorage,
+  RNCClipboard: nativeClipboard,
   RNCConfigModule: { getConfig: () => ({ config: nativeSettings }) },
   RNCNetInfo: nativeNetInfo,
   RNDocumentPicker: nativeDocumentPicker,
   RNKeychainManager: nativeKeychain,
+  RNLocalize: nativeLocalize,
   RNPermissions: nativePermissions,
   RNShare: nativeShare,
   StoreBilling: nativeBilling,
