@@ -11,7 +11,17 @@ interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
-const DRAFT_STORAGE_KEY = 'inkpass.drafts';
+export const DRAFT_STORAGE_KEY = 'inkpass.drafts';
+
+export function hasUnsentComments({
+  draftsByFileId,
+  outbox,
+}: DraftState): boolean {
+  return (
+    Object.values(draftsByFileId).some(hasDraftContent) ||
+    outbox.some(entry => entry.status !== 'sent')
+  );
+}
 
 function omitEmptyDrafts(state: DraftState): DraftState {
   const entries = Object.entries(state.draftsByFileId).filter(([, draft]) =>

@@ -4,10 +4,11 @@ import { Linking } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { createRemoteMediaStore } from '../api/remoteMediaStore';
 import type { AppServices } from '../services';
+import { logError } from '../utils/logError';
 import { imageDirectory } from './imageDirectory';
 import { createNetwork } from './network';
 import { filePicker } from './picker/filePicker';
-import { shareSheet } from './shareSheet';
+import { deleteSharedDownloads, shareSheet } from './shareSheet';
 import { uploadFile } from './upload/uploadFile';
 
 interface PhoneOptions extends Pick<
@@ -23,6 +24,13 @@ export function createPhoneServices({
   config,
   reachabilityUrl,
 }: PhoneOptions): AppServices {
+  // A shared original or certificate must not outlive its owner's session.
+  backend.watchUserId(userId => {
+    if (userId === null) {
+      deleteSharedDownloads().catch(logError);
+    }
+  });
+
   return {
     config,
     backend,

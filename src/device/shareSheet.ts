@@ -7,6 +7,10 @@ import { deletePath, downloadToDirectory } from './fileSystem';
 // react-native-share's Android file provider exposes only the cache directory.
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 
+export function deleteSharedDownloads(): Promise<void> {
+  return deletePath(SHARE_DIRECTORY);
+}
+
 export const shareSheet: ShareSheet = {
   async shareLink({ url, title, message }) {
     await Share.open({
@@ -20,7 +24,7 @@ export const shareSheet: ShareSheet = {
   async shareDownload({ url, fileName, mime }) {
     // Cleared now rather than afterwards: the receiving app reads the file
     // after `open` resolves.
-    await deletePath(SHARE_DIRECTORY);
+    await deleteSharedDownloads();
     const baseName = fileName.replaceAll('/', '-');
     const path = await downloadToDirectory(url, SHARE_DIRECTORY, baseName);
     await Share.open({

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Gem from 'lucide-react-native/icons/gem';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +11,13 @@ import DeleteAccountRow from '../components/settings/DeleteAccountRow';
 import DisplayNameRow from '../components/settings/DisplayNameRow';
 import LanguageRow from '../components/settings/LanguageRow';
 import NotificationsRow from '../components/settings/NotificationsRow';
-import { useServices } from '../context/ServicesContext';
+import SignOutRow from '../components/settings/SignOutRow';
 import { useUser } from '../context/SessionContext';
 import { usePlan } from '../hooks/billing/usePlan';
-import { logError } from '../utils/logError';
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['app', 'billing']);
   const navigation = useNavigation();
-  const { backend } = useServices();
   const { email } = useUser();
   const plan = usePlan();
 
@@ -41,12 +38,7 @@ export default function SettingsScreen(): ReactElement {
         <NotificationsRow />
       </ListGroup>
       <ListGroup>
-        <ListRow
-          icon={LogOut}
-          title={t('settings.signOut')}
-          trailing={null}
-          onPress={() => void backend.signOut().catch(logError)}
-        />
+        <SignOutRow />
         <DeleteAccountRow />
       </ListGroup>
       <LegalLinks />
