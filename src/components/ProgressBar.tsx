@@ -41,9 +41,15 @@ export default function ProgressBar({
 
 const styles = StyleSheet.create({
   track: {
+    height: BAR_HEIGHT,
     borderRadius: BAR_HEIGHT / 2,
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  // In the flow, Yoga would add the percentage width to a content-sized parent.
+  bar: {
+    position: 'absolute',
+    height: BAR_HEIGHT,
+    borderRadius: BAR_HEIGHT / 2,
+  },
 });
