@@ -1,9 +1,10 @@
+import { memoize } from 'es-toolkit';
 import { MEGABYTE } from '../limits';
 import type { EpochMillis } from '../records/base';
 
 const MILLIMETERS_PER_POINT = 25.4 / 72;
 
-export function formatNumber(
+function formatNumber(
   value: number,
   locale: string,
   maximumFractionDigits: number = 1,
@@ -22,19 +23,26 @@ export function formatMillimeters(lengthPt: number, locale: string): string {
   return formatNumber(lengthPt * MILLIMETERS_PER_POINT, locale);
 }
 
+// Constructing a formatter costs far more than using it, and lists format every row.
+const getDateFormat = memoize(
+  (locale: string) =>
+    new Intl.DateTimeFormat(locale, {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    }),
+);
+const getTimeFormat = memoize(
+  (locale: string) =>
+    new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }),
+);
+
 export function formatDate(time: EpochMillis, locale: string): string {
-  return new Date(time).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+  return getDateFormat(locale).format(time);
 }
 
 export function formatTime(time: EpochMillis, locale: string): string {
-  return new Date(time).toLocaleTimeString(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  return getTimeFormat(locale).format(time);
 }
 
 export function formatDateTime(time: EpochMillis, locale: string): string {
