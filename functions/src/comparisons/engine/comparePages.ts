@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { FULL_PAGE_RECT } from '../../../../core/geometry/coordinates';
 import type { PageDifference } from '../../../../core/records/comparisons';
+import type { ChangeMask } from './changeMask';
 import { chooseRenderPlan } from './chooseRenderPlan';
 import { compareImages } from './compareImages';
 import { encodeMask } from './encodeMask';
@@ -26,10 +27,14 @@ export interface ComparedPage extends PageDifference {
   maskPng: Buffer | null;
 }
 
+interface MaskedPage extends Omit<ComparedPage, 'maskPng'> {
+  mask: ChangeMask | null;
+}
+
 function createUnpairedResult(
   pageIndex: number,
   status: 'added' | 'removed',
-): ComparedPage {
+): MaskedPage {
   return {
     pageIndex,
     status,
@@ -38,14 +43,14 @@ function createUnpairedResult(
     shift: null,
     resize: null,
     boundsOfA: FULL_PAGE_RECT,
-    maskPng: null,
+    mask: null,
   };
 }
 
 async function comparePagePair(
   sourceA: DocumentPage,
   sourceB: DocumentPage,
-): Promise<ComparedPage> {
+): Promise<MaskedPage> {
   const plan = await chooseRenderPlan(sourceA, sourceB);
   const [imageA, imageB] = await renderPagePair(sourceA, sourceB, plan);
   const { offset, isRelated, mask, changedRatio, regions } = compareImages(
@@ -67,7 +72,7 @@ async function comparePagePair(
       w: imageA.width / imageB.width,
       h: imageA.height / imageB.height,
     },
-    maskPng: isChanged ? await encodeMask(mask) : null,
+    mask: isChanged ? mask : null,
   };
 }
 
@@ -75,7 +80,7 @@ async function comparePage(
   documentA: ComparedDocument,
   documentB: ComparedDocument,
   pageIndex: number,
-): Promise<ComparedPage> {
+): Promise<MaskedPage> {
   const pageA = documentA.pages.find(page => page.index === pageIndex);
   const pageB = documentB.pages.find(page => page.index === pageIndex);
   if (!pageA || !pageB) {
@@ -95,13 +100,13 @@ export async function comparePages(
   onPage: (page: ComparedPage) => Promise<void> | void,
 ): Promise<void> {
   const limitConcurrency = pLimit(PAGE_CONCURRENCY);
-  const tasks = pageIndexes.map(async pageIndex =>
-    onPage(
-      await limitConcurrency(() =>
-        comparePage(documentA, documentB, pageIndex),
-      ),
-    ),
-  );
+  const tasks = pageIndexes.map(async pageIndex => {
+    const { mask, ...page } = await limitConcurrency(() =>
+      comparePage(documentA, documentB, pageIndex),
+    );
+    // Encoding outside the limit lets the next pair start rendering at once.
+    await onPage({ ...page, maskPng: mask && (await encodeMask(mask)) });
+  });
   // The caller closes the documents next, so even a failure waits for the other pages.
   await Promise.allSettled(tasks);
   await Promise.all(tasks);
