@@ -10,8 +10,8 @@ import type { Comparisons } from './comparisonQuery';
 import { buildCropPair, type AlignedPages, type CropPair } from './crops';
 import { doRectsIntersect, expandOnPage } from './rects';
 
-/** How far from a mark a change still counts as at its spot, as a fraction of the page's long edge. */
-const SPOT_MARGINS: Record<MarkKind, number> = {
+/** How far from a mark a change still counts as marked, as a fraction of the page's long edge. */
+const MARK_MARGINS: Record<MarkKind, number> = {
   point: 0.03,
   arrow: 0.03,
   freehand: 0.012,
@@ -32,7 +32,7 @@ export interface CheckedRequest<Page> {
   id: string;
   thread: Thread;
   outcome: RequestOutcome;
-  /** The changes at the thread's spot. */
+  /** The changes in the thread's marked area. */
   regions: ChangeRegion[];
   crops: CropPair<Page> | null;
 }
@@ -67,12 +67,12 @@ function alignPages<Page>(
 }
 
 /** An arrow refers to what its head points at, not to what its shaft crosses. */
-function getMarkedSpot(mark: Mark, page: Size): Rect {
+function getMarkedRect(mark: Mark, page: Size): Rect {
   const bounds =
     mark.kind === 'arrow'
       ? { x: mark.geometry.x2, y: mark.geometry.y2, w: 0, h: 0 }
       : getMarkBounds(mark);
-  return expandOnPage(bounds, page, SPOT_MARGINS[mark.kind]);
+  return expandOnPage(bounds, page, MARK_MARGINS[mark.kind]);
 }
 
 function checkRequest<Page extends Size>(
@@ -88,9 +88,12 @@ function checkRequest<Page extends Size>(
   if (!comparison || !pages.pageA) {
     return { id, thread, outcome: 'pending', regions: [], crops: null };
   }
-  const spot = toScreenRect(getMarkedSpot(mark, pages.pageA), pages.boundsOfA);
+  const markedRect = toScreenRect(
+    getMarkedRect(mark, pages.pageA),
+    pages.boundsOfA,
+  );
   const regions = comparison.regions.filter(region =>
-    region.strips.some(strip => doRectsIntersect(strip, spot)),
+    region.strips.some(strip => doRectsIntersect(strip, markedRect)),
   );
   const isChanged = regions.length > 0 || comparison.status === 'removed';
   return {
@@ -98,7 +101,7 @@ function checkRequest<Page extends Size>(
     thread,
     outcome: isChanged ? 'changed' : 'unchanged',
     regions,
-    crops: buildCropPair(pages, spot, regions, { ...thread, mark }),
+    crops: buildCropPair(pages, markedRect, regions, { ...thread, mark }),
   };
 }
 
@@ -120,7 +123,7 @@ function listUnrequestedChanges<Page extends Size>(
       crops: buildCropPair(pages, region, [region]),
     }))
     .filter(({ regionIndex }) => !requestedRegions.has(regions[regionIndex]));
-  // A mark on one spot does not account for a change to the whole page.
+  // A single mark does not account for a change to the whole page.
   if (status === 'added' || status === 'removed' || shift || resize) {
     const crops = buildCropPair(pages, FULL_PAGE_RECT, []);
     return [

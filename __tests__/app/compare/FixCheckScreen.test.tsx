@@ -41,7 +41,7 @@ function openFixCheck(services: TestServices, versionNumber = 2) {
   );
 }
 
-test('marks a request whose spot changed', async () => {
+test('marks a request whose marked area changed', async () => {
   openFixCheck(createServices());
   expect(await screen.findByText('Changed here')).toBeOnTheScreen();
   expect(screen.getByText(NO_UNREQUESTED_CHANGES)).toBeOnTheScreen();

@@ -68,13 +68,13 @@ test.each<[string, MarkShape, string]>([
     },
     'changed',
   ],
-])('checks the spot of %s', (_name, shape, expectedOutcome) => {
+])('checks the area of %s', (_name, shape, expectedOutcome) => {
   expect(checkMark(shape, buildComparison([CENTER_CHANGE])).outcome).toBe(
     expectedOutcome,
   );
 });
 
-test('a changed border does not change a spot inside it', () => {
+test('a changed border does not change a marked area inside it', () => {
   const strips = [
     { x: 0, y: 0, w: 1, h: 0.01 },
     { x: 0, y: 0.99, w: 1, h: 0.01 },
