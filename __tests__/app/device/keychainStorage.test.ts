@@ -1,21 +1,10 @@
 import { nativeKeychain } from './support/nativeModules';
+import { resetKeychain } from './support/resetKeychain';
 import { keychainStorage } from '../../../src/device/keychainStorage';
 
 const SESSION_KEY = 'firebase:authUser:api-key:[DEFAULT]';
 
-beforeEach(() => {
-  const entries = new Map<string, object>();
-  nativeKeychain.setGenericPasswordForOptions.mockImplementation(
-    async ({ service }, username, password) =>
-      entries.set(service, { username, password }),
-  );
-  nativeKeychain.getGenericPasswordForOptions.mockImplementation(
-    async ({ service }) => entries.get(service) ?? false,
-  );
-  nativeKeychain.resetGenericPasswordForOptions.mockImplementation(
-    async ({ service }) => entries.delete(service),
-  );
-});
+beforeEach(resetKeychain);
 
 test('keeps the session when Firebase Auth removes its probe key', async () => {
   await keychainStorage.setItem(SESSION_KEY, 'session');
