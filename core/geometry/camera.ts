@@ -1,5 +1,10 @@
 import type { PageDimensions } from '../records/proofs';
-import { clamp, getRectCenter, toScreenRect } from './coordinates';
+import {
+  clamp,
+  getRectCenter,
+  scaleSizeToFit,
+  toScreenRect,
+} from './coordinates';
 import type { Rect, Size } from './types';
 
 /** Independent of viewport and page size, so it survives a resize and two panes can share it. */
@@ -30,11 +35,10 @@ const POINT_ZOOM = 2.5;
 
 function getFitSize({ viewport, page }: PageLayout): Size {
   'worklet';
-  const scale = Math.min(
-    Math.max(1, viewport.width - 2 * FIT_PADDING) / page.width,
-    Math.max(1, viewport.height - 2 * FIT_PADDING) / page.height,
-  );
-  return { width: page.width * scale, height: page.height * scale };
+  return scaleSizeToFit(page, {
+    width: Math.max(1, viewport.width - 2 * FIT_PADDING),
+    height: Math.max(1, viewport.height - 2 * FIT_PADDING),
+  });
 }
 
 /** The zoom at which one pixel of the highest tile level covers one screen point. */

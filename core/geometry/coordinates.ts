@@ -1,4 +1,4 @@
-import type { Point, Rect } from './types';
+import type { Point, Rect, Size } from './types';
 
 // A page point is normalized to 0–1. A screen point is in density-independent
 // pixels from the viewport's origin. A frame is the page's rectangle on screen.
@@ -8,6 +8,16 @@ export const FULL_PAGE_RECT: Rect = { x: 0, y: 0, w: 1, h: 1 };
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
+}
+
+/** The largest size within `maxSize` that has the proportions of `size`. */
+export function scaleSizeToFit(size: Size, maxSize: Size): Size {
+  'worklet';
+  const scale = Math.min(
+    maxSize.width / size.width,
+    maxSize.height / size.height,
+  );
+  return { width: size.width * scale, height: size.height * scale };
 }
 
 export function toScreenPoint(point: Point, frame: Rect): Point {

@@ -1,10 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Reply from 'lucide-react-native/icons/reply';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,22 +6,12 @@ import { formatTime } from '../../../core/i18n/format';
 import type { ActivityItem } from '../../../core/records/feedback';
 import { colors, spacing } from '../../../core/theme';
 import { describeActivity, getViewerParams } from '../../utils/activity';
+import { ACTION_ICONS } from '../actionIcons';
 import AppText from '../AppText';
 import { commonStyles } from '../commonStyles';
 import Touchable from '../Touchable';
 
 const UNREAD_DOT_SIZE = 10;
-
-const ACTION_ICONS: Record<
-  ActivityItem['action'],
-  { Icon: LucideIcon; color: string }
-> = {
-  commented: { Icon: MessageSquare, color: colors.textOnRaised },
-  replied: { Icon: Reply, color: colors.textOnRaised },
-  approved: { Icon: CircleCheck, color: colors.success },
-  rejected: { Icon: CircleX, color: colors.danger },
-  'set-aside': { Icon: Undo2, color: colors.warning },
-};
 
 interface ActivityRowProps {
   item: ActivityItem;

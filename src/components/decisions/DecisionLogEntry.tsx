@@ -1,6 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +5,10 @@ import { formatDateTime } from '../../../core/i18n/format';
 import type { Decision } from '../../../core/records/feedback';
 import { colors, spacing } from '../../../core/theme';
 import type { DecisionLogLine } from '../../../core/threads/descriptions';
+import { ACTION_ICONS } from '../actionIcons';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import { commonStyles, ICON_SIZE } from '../commonStyles';
-
-const ACTION_ICONS = {
-  approved: { Icon: CircleCheck, color: colors.success },
-  rejected: { Icon: CircleX, color: colors.danger },
-  'set-aside': { Icon: CircleSlash, color: colors.textSecondary },
-};
 
 interface DecisionLogEntryProps extends PropsWithChildren {
   line: DecisionLogLine<Decision>;

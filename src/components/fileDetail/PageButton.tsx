@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { scaleSizeToFit } from '../../../core/geometry/coordinates';
 import type { Size } from '../../../core/geometry/types';
 import type { Page } from '../../../core/records/proofs';
 import { colors, MIN_TOUCH_TARGET } from '../../../core/theme';
@@ -26,10 +27,6 @@ export default function PageButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileId, versionId, index: pageIndex } = page;
-  const scale = Math.min(
-    maxSize.width / page.width,
-    maxSize.height / page.height,
-  );
 
   return (
     <Touchable
@@ -45,10 +42,7 @@ export default function PageButton({
         imageKey={imageKey}
         hasTransparency={page.hasTransparency}
         resizeMethod="resize"
-        style={[
-          styles.image,
-          { width: page.width * scale, height: page.height * scale },
-        ]}
+        style={[styles.image, scaleSizeToFit(page, maxSize)]}
       />
     </Touchable>
   );

@@ -7,14 +7,14 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Size } from '../../../core/geometry/types';
+import { scaleSizeToFit } from '../../../core/geometry/coordinates';
 import type { Page } from '../../../core/records/proofs';
 import { colors, radii, spacing } from '../../../core/theme';
 import AppText from '../AppText';
 import StoredImage from '../StoredImage';
 import Touchable from '../Touchable';
 
-const THUMBNAIL_SIZE = 48;
+const THUMBNAIL_MAX_SIZE = { width: 48, height: 48 };
 const ITEM_WIDTH = 60;
 
 interface PageStripProps {
@@ -25,11 +25,6 @@ interface PageStripProps {
   renderIndicator: (page: Page) => ReactNode;
   /** The indicator's meaning, for screen readers. */
   describePage?: (page: Page) => string | null;
-}
-
-function getThumbnailSize({ width, height }: Page): Size {
-  const scale = THUMBNAIL_SIZE / Math.max(width, height);
-  return { width: width * scale, height: height * scale };
 }
 
 export default function PageStrip({
@@ -86,7 +81,7 @@ export default function PageStrip({
             <StoredImage
               imageKey={page.thumbnailKey}
               hasTransparency={page.hasTransparency}
-              style={getThumbnailSize(page)}
+              style={scaleSizeToFit(page, THUMBNAIL_MAX_SIZE)}
             />
           </View>
           <View style={styles.caption}>
@@ -120,6 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.border },
-  thumbnail: { height: THUMBNAIL_SIZE, justifyContent: 'center' },
+  thumbnail: { height: THUMBNAIL_MAX_SIZE.height, justifyContent: 'center' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
