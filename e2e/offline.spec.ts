@@ -1,11 +1,12 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { PAGE_LONG_EDGE_PX } from '../core/limits';
-import { postComment } from '../dev/clients/feedbackActions';
+import { postComment, postDecision } from '../dev/clients/feedbackActions';
 import { createTextPdf } from '../dev/fixtures/pdfs';
 import { RECORD_CACHE_STORAGE_KEY } from '../src/cache/persistence';
 import { enterAirplaneMode, expect, test } from './support/fixtures';
 import {
   getAppButton,
+  getFileRow,
   getVisibleText,
   goBack,
   openFile,
@@ -57,4 +58,47 @@ test('check 11: a viewed file opens read-only after a cold start in airplane mod
   }
   await getAppButton(app, 'Comments').click();
   await expect(getVisibleText(app, 'Logo too small')).toBeVisible();
+});
+
+test('the cached list opens during a stalled session request, then goes live', async ({
+  stack,
+  owner,
+  openApp,
+}) => {
+  const proof = await stack.uploadProof(owner, await createTextPdf(1), 'Menu');
+  const app = await openApp('/files');
+  await openFile(app, 'Menu');
+  await waitUntilRecordsAreStored(app);
+  const stalledRoutes: Route[] = [];
+  await app.route(/accounts:lookup/, route => void stalledRoutes.push(route));
+
+  await app.goto(`${stack.appUrl}/files`);
+
+  await expect(getFileRow(app, 'Menu')).toContainText('Pending');
+  await postDecision(await stack.createReviewer(proof), proof, 'approved');
+  await expect.poll(() => stalledRoutes.length).toBe(1);
+  await stalledRoutes[0].fallback();
+  await expect(getFileRow(app, 'Menu')).toContainText('Approved');
+});
+
+test('live updates continue after a return to the foreground', async ({
+  stack,
+  owner,
+  openApp,
+}) => {
+  const app = await openApp('/files');
+  await expect(app.getByText('No files yet')).toBeVisible();
+
+  for (const visibilityState of ['hidden', 'visible']) {
+    await app.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+  await stack.uploadProof(owner, await createTextPdf(1), 'Menu');
+
+  await expect(getFileRow(app, 'Menu')).toContainText('Pending');
 });
