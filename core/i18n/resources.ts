@@ -1,8 +1,8 @@
-import de from '../locales/de';
-import en from '../locales/en';
-import es from '../locales/es';
-import fr from '../locales/fr';
-import pl from '../locales/pl';
-import uk from '../locales/uk';
+import de from '../locales/de.json';
+import en from '../locales/en.json';
+import es from '../locales/es.json';
+import fr from '../locales/fr.json';
+import pl from '../locales/pl.json';
+import uk from '../locales/uk.json';
 
 export const resources = { en, uk, pl, fr, de, es };
