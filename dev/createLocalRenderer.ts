@@ -3,7 +3,7 @@ import type { OfficeConverter } from '../functions/src/office/officeConverter';
 import type { DocumentRenderer } from '../functions/src/rendering/types';
 import { createSofficeConverter } from './office/sofficeConverter';
 
-export const SOURCE_WORKER_PATH = require.resolve('./renderWorker.js');
+const SOURCE_WORKER_PATH = require.resolve('./renderWorker.js');
 
 /** The production renderer, with its worker run from source. */
 export function createLocalRenderer(

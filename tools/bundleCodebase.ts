@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { context, type BuildContext, type Metafile } from 'esbuild';
 import functionsManifest from '../functions/package.json';
 
-export const DEPLOYED_NODE_VERSION = '24';
+const DEPLOYED_NODE_VERSION = '24';
 
 const PACKAGE_VERSIONS: Partial<Record<string, string>> = {
   ...functionsManifest.dependencies,

@@ -61,7 +61,6 @@ type OperationResults = SignInResults &
 
 export type OperationName = keyof typeof operationSchemas;
 export type SignInOperationName = keyof typeof signInSchemas;
-export type SharedOperationName = keyof typeof sharedSchemas;
 export type OwnerOperationName = keyof typeof ownerSchemas;
 export type ReviewerOperationName = keyof typeof reviewerSchemas;
 

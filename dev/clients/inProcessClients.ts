@@ -14,7 +14,7 @@ export function createEmailAddress(): string {
   return `${randomUUID().slice(0, 8)}@inkpass.test`;
 }
 
-export function getOwnerClient(
+function getOwnerClient(
   services: ApiServices,
   user: Pick<User, 'id' | 'email'>,
 ): OwnerClient {

@@ -22,7 +22,7 @@ export interface StackConnection extends Clients {
   readMail: (recipient: string) => Promise<InboxMessage[]>;
 }
 
-export async function readInbox(
+async function readInbox(
   inboxPort: number,
   recipient: string,
 ): Promise<InboxMessage[]> {

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point } from '../../core/geometry/types';
-import viewerStrings from '../../core/locales/en/viewer.json';
+import english from '../../core/locales/en.json';
 import type { MarkKind } from '../../core/records/feedback';
 import type { Proof } from '../../dev/clients/proofs';
 import {
@@ -41,7 +41,7 @@ export async function getSettledBox(locator: Locator) {
 
 export async function selectTool(app: Page, kind: MarkKind) {
   await app
-    .getByRole('radio', { name: viewerStrings.tools[kind], exact: true })
+    .getByRole('radio', { name: english.viewer.tools[kind], exact: true })
     .click();
 }
 

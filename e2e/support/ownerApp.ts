@@ -72,7 +72,7 @@ export async function pickVersion(app: Page, versionNumber: number) {
 }
 
 /** Starts on New file or Add version. */
-export async function pickDocument(app: Page, file: UploadFixture) {
+async function pickDocument(app: Page, file: UploadFixture) {
   const fileChooser = app.waitForEvent('filechooser');
   await getAppButton(app, 'Choose a document').click();
   await (

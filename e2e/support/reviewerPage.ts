@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Point, Size } from '../../core/geometry/types';
-import viewerStrings from '../../core/locales/en/viewer.json';
+import english from '../../core/locales/en.json';
 import type { MarkKind } from '../../core/records/feedback';
 
 // Drives the reviewer page in English, in the phone or the desktop layout.
@@ -92,7 +92,7 @@ export async function drawMark(
   pagePoints = DEFAULT_STROKE,
   pointerType: PointerType = 'mouse',
 ) {
-  const toolButton = getButton(page, viewerStrings.tools[kind]);
+  const toolButton = getButton(page, english.viewer.tools[kind]);
   if ((await toolButton.getAttribute('aria-pressed')) !== 'true') {
     await toolButton.click();
   }

@@ -8,7 +8,7 @@ type StoredQuery = DehydratedState['queries'][number];
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 /** Android cannot read back an AsyncStorage entry above 2 MB. */
-export const MAX_RECORD_CACHE_BYTES = 1.75 * MEGABYTE;
+const MAX_RECORD_CACHE_BYTES = 1.75 * MEGABYTE;
 
 /** Keeps a long scroll through Files or Activity from displacing the opened files. */
 export const MAX_CACHED_LIST_LENGTH = 300;

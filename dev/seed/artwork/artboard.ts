@@ -5,7 +5,7 @@ import type { Rect, Size } from '../../../core/geometry/types';
 import { FONT_PATHS } from '../../../functions/src/fonts/fontFiles';
 
 /** 3 mm. */
-export const BLEED_PT = 8.504;
+const BLEED_PT = 8.504;
 
 export interface TextStyle {
   font: 'display' | 'italic' | 'body' | 'bold';

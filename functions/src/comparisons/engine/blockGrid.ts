@@ -1,6 +1,6 @@
 import type { BitmapPair } from './bitmap';
 
-export const BLOCK_SIZE = 8;
+const BLOCK_SIZE = 8;
 
 /** A bitmap pair divided into square blocks, indexed in row-major order. */
 export interface BlockGrid extends BitmapPair {
