@@ -8,6 +8,8 @@ import type { TaskInput, TaskName, TaskOutput, TaskResponse } from './worker';
 
 const MAX_WORKER_COUNT = 4;
 const MAX_WORKER_HEAP_MB = 1024;
+// By default V8 grows this to 48 MB in each worker over a series of files.
+const MAX_WORKER_YOUNG_HEAP_MB = 6;
 const TASK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface WorkerPool {
@@ -36,7 +38,10 @@ export function createWorkerPool(workerPath: string): WorkerPool {
       minThreads: workerCount,
       maxThreads: workerCount,
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
+      resourceLimits: {
+        maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB,
+        maxYoungGenerationSizeMb: MAX_WORKER_YOUNG_HEAP_MB,
+      },
     });
     const response = (await piscina
       .run(
