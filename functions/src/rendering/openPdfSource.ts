@@ -1,6 +1,7 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import type { FileKind } from '../../../core/records/proofs';
 import { joinBands, splitIntoBands } from './bands';
+import { createImageDecoder } from './embeddedImages/createImageDecoder';
 import { getPdfPageDimensions } from './pageDimensions';
 import { getFullViewport, type PageSource, type Viewport } from './pageSource';
 import { preparePages, type PreparedPages } from './preparedPages';
@@ -38,13 +39,18 @@ function createPdfSource(
     getPdfPageDimensions(page.physicalSize),
   );
   const runningTasks = new Set<Promise<RenderedRegion>>();
+  const imageDecoder = createImageDecoder(assertOpen);
   let isClosed = false;
 
-  // No task may outlive the descriptor, whose number the next open file reuses.
-  function runRenderTask(request: RegionRequest): Promise<RenderedRegion> {
+  // No read may outlive the descriptor, whose number the next open file reuses.
+  function assertOpen(): void {
     if (isClosed) {
       throw new Error('The document is closed');
     }
+  }
+
+  function runRenderTask(request: RegionRequest): Promise<RenderedRegion> {
+    assertOpen();
     const task = pool.runTask('renderPdfRegion', request);
     runningTasks.add(task);
     return task.finally(() => runningTasks.delete(task));
@@ -56,11 +62,12 @@ function createPdfSource(
     concurrentPageCount: number,
     shouldMeasureImages: boolean,
   ): Promise<RenderedRegion> {
-    const { file, imagePixelCount } = await getPage(pageIndex);
+    const page = await getPage(pageIndex);
+    const file = await imageDecoder.convertImages(page);
     const { physicalSize } = geometries[pageIndex];
     const bands = splitIntoBands(
       region,
-      imagePixelCount > MAX_BANDED_IMAGE_PIXELS
+      page.imagePixelCount > MAX_BANDED_IMAGE_PIXELS
         ? 1
         : Math.floor(pool.workerCount / concurrentPageCount),
     );
@@ -88,17 +95,18 @@ function createPdfSource(
     // One page is encoded and stored while its worker draws the next.
     pageConcurrency: 2 * pool.workerCount,
     async renderPage(pageIndex) {
-      const { facts, imagePixelCount } = await getPage(pageIndex);
+      const page = await getPage(pageIndex);
       const { trimSize, bleedPt } = geometries[pageIndex];
       const { raster, lowResolutionImages } = await renderBands(
         pageIndex,
         getFullViewport(dimensions[pageIndex]),
         geometries.length,
-        imagePixelCount > 0,
+        page.imagePixelCount > 0,
       );
+      await imageDecoder.checkImages(page);
       return {
         raster,
-        printFacts: { ...facts, trimSize, bleedPt, lowResolutionImages },
+        printFacts: { ...page.facts, trimSize, bleedPt, lowResolutionImages },
       };
     },
     async renderViewport(pageIndex, viewport, concurrentPageCount) {

@@ -1,12 +1,9 @@
 import pLimit from 'p-limit';
-import type { PdfFile } from './pdfium/document';
 import type { PageContent } from './preflight/preflightPages';
 import type { PreparedPdf, PrepareRequest } from './tasks/preparePdf';
 import type { WorkerPool } from './workerPool';
 
-export interface PreparedPage extends PageContent {
-  file: PdfFile;
-}
+export type PreparedPage = PageContent & Pick<PreparedPdf, 'file' | 'trailer'>;
 
 export interface PreparedPages extends Pick<
   PreparedPdf,
@@ -32,7 +29,11 @@ export async function preparePages(
       firstPageIndex,
     });
     batch.contents.forEach((content, offset) => {
-      pages[firstPageIndex + offset] = { ...content, file: batch.file };
+      pages[firstPageIndex + offset] = {
+        ...content,
+        file: batch.file,
+        trailer: batch.trailer,
+      };
     });
     return batch;
   }

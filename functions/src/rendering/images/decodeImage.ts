@@ -1,12 +1,12 @@
 import sharp, { type FailOnOptions, type Sharp } from 'sharp';
 import { MAX_IMAGE_PIXELS } from '../../../../core/limits';
+import { isJpegDataLoss } from '../decodingErrors';
 import { cropImage } from '../encodeRaster';
 import type { Viewport } from '../pageSource';
 import { MAX_CHANNEL_COUNT } from './imageChannels';
 import type { ImagePage } from './readImagePages';
 
 const DECODE_TIMEOUT_SECONDS = 180;
-const JPEG_DATA_LOSS_PATTERN = /premature end|bad \w+ code|instead of RST/i;
 
 /** 8-bit interleaved samples: sRGB, or CMYK when `page.isDeviceCmyk`, then any alpha. */
 export async function decodeImage(
@@ -20,7 +20,7 @@ export async function decodeImage(
   try {
     return await decodeViewport(page, viewport, 'warning');
   } catch (error) {
-    if (JPEG_DATA_LOSS_PATTERN.test(String(error))) {
+    if (isJpegDataLoss(error)) {
       throw error;
     }
     return decodeViewport(page, viewport, 'error');
@@ -77,7 +77,7 @@ async function readHighBytes(image: Sharp): Promise<Buffer> {
   return Buffer.from(samples.map(sample => sample >> 8));
 }
 
-function keepCmyk(image: Sharp): Sharp {
+export function keepCmyk(image: Sharp): Sharp {
   return image.pipelineColourspace('cmyk').toColourspace('cmyk');
 }
 

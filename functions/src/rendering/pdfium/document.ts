@@ -1,6 +1,6 @@
-import { readSync } from 'node:fs';
 import { NULL_PTR, type Ptr } from '@embedpdf/engine-runtime';
 import { AppError } from '../../../../core/errors';
+import { getTotalBytes, readBlock, type PdfFile } from '../pdfFile';
 import { registerCallback } from './callbacks';
 import type { Pdfium } from './instance';
 import { allocateStruct, toPointer, withBuffer } from './memory';
@@ -9,18 +9,6 @@ import { setFallbackFontsEnabled } from './substituteFonts';
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
 const FPDF_REMOVE_SECURITY = 4;
-
-/**
- * The first `sizeBytes` of a file that the main thread holds open, followed by
- * `appendedBytes`. Threads share file descriptors.
- */
-export interface PdfFile {
-  id: string;
-  descriptor: number;
-  sizeBytes: number;
-  appendedBytes: Uint8Array;
-  needsFallbackFonts: boolean;
-}
 
 export interface PdfiumDocument extends Pick<Pdfium, 'fn' | 'mem'> {
   fileId: string;
@@ -86,24 +74,6 @@ export function saveNormalizedCopy({
   });
 }
 
-function readBlock(
-  file: PdfFile,
-  position: number,
-  length: number,
-): Uint8Array {
-  const block = Buffer.alloc(length);
-  const storedLength = Math.min(length, Math.max(0, file.sizeBytes - position));
-  if (storedLength > 0) {
-    readSync(file.descriptor, block, 0, storedLength, position);
-  }
-  const start = Math.max(0, position - file.sizeBytes);
-  block.set(
-    file.appendedBytes.subarray(start, start + length - storedLength),
-    storedLength,
-  );
-  return block;
-}
-
 /** PDFium reads blocks on demand, so a large file never enters its heap whole. */
 function loadDocument({ fn, mem, cb }: Pdfium, file: PdfFile): PdfiumDocument {
   const getBlock = registerCallback(
@@ -115,11 +85,7 @@ function loadDocument({ fn, mem, cb }: Pdfium, file: PdfFile): PdfiumDocument {
     },
   );
   // FPDF_FILEACCESS: m_FileLen, m_GetBlock, m_Param
-  const fileAccess = allocateStruct(mem, [
-    file.sizeBytes + file.appendedBytes.length,
-    getBlock,
-    0,
-  ]);
+  const fileAccess = allocateStruct(mem, [getTotalBytes(file), getBlock, 0]);
   const documentHandle = fn.FPDF_LoadCustomDocument(fileAccess, '');
   const close = (): void => {
     fn.FPDF_CloseDocument(documentHandle);

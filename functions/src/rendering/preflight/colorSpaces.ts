@@ -57,6 +57,25 @@ export function getInkSet(colorSpace: OptionalObject): InkSet {
   }
 }
 
+/** An unknown color space counts as one component. */
+export function getComponentCount(colorSpace: OptionalObject): number {
+  const [family, parameter] = toElements(colorSpace);
+  switch (toName(family)) {
+    case 'DeviceRGB':
+    case 'CalRGB':
+    case 'Lab':
+      return 3;
+    case 'DeviceCMYK':
+      return PROCESS_INKS.length;
+    case 'ICCBased':
+      return toNumber(getEntry(parameter, 'N')) ?? 1;
+    case 'DeviceN':
+      return toElements(parameter).length;
+    default:
+      return 1;
+  }
+}
+
 export function isSpotInk(ink: string): boolean {
   return !PROCESS_INKS.includes(ink);
 }

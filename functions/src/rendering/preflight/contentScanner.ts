@@ -38,6 +38,7 @@ export interface PageScan extends InkUsage {
   context: PDFContext;
   outputIntent: PDFRef | null;
   fonts: Set<OptionalObject>;
+  images: Set<OptionalObject>;
   imagePixelCount: number;
   contentBytes: number;
   /** Edited copies of forms and patterns by inherited state; null where none is needed. */
@@ -141,6 +142,7 @@ export class ContentScanner {
     const [width = 0, height = 0] = ['Width', 'Height'].map(key =>
       toNumber(getEntry(object, key)),
     );
+    this.page.images.add(object);
     this.page.imagePixelCount += width * height;
     return paintObject(this.page, this.state, object, source);
   }

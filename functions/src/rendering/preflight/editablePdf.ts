@@ -7,11 +7,13 @@ import {
   type PDFObject,
   PDFWriter,
   type PDFContext,
+  type PDFRawStream,
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { OptionalObject } from './pdfObjects';
 
 const END_OF_STREAM = 'endstream';
+const UPDATE_TAIL_BYTES = 64;
 
 export interface EditablePdf {
   context: PDFContext;
@@ -20,6 +22,10 @@ export interface EditablePdf {
   changedRefs: Set<PDFRef>;
   /** An incremental update to append to the parsed bytes; empty when nothing changed. */
   serializeChanges(): Promise<Uint8Array>;
+  /** The trailer dictionary for an incremental update that follows `update`. */
+  formatNextTrailer(update: Uint8Array): string;
+  /** The position of a parsed stream's data in the file. */
+  getStreamOffset(stream: PDFRawStream): number;
 }
 
 /**
@@ -77,6 +83,20 @@ export async function parseEditablePdf(bytes: Buffer): Promise<EditablePdf> {
         snapshot,
       ).serializeToBuffer();
     },
+    formatNextTrailer(update) {
+      const tail = Buffer.from(update.subarray(-UPDATE_TAIL_BYTES)).toString();
+      const previousOffset =
+        /startxref\s+(\d+)/.exec(tail)?.[1] ?? snapshot.prevStartXRef;
+      return context
+        .obj({
+          Root: context.trailerInfo.Root,
+          Size: context.largestObjectNumber + 1,
+          Prev: Number(previousOffset),
+        })
+        .toString();
+    },
+    // The parser slices `bytes`, and a slice of a Buffer is a view of it.
+    getStreamOffset: stream => stream.contents.byteOffset - bytes.byteOffset,
   };
 }
 

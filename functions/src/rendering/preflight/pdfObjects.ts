@@ -12,13 +12,13 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 import { MEGABYTE } from '../../../../core/limits';
+import { ZLIB_HEADER_BYTES } from '../pdfFile';
 
 // Readers that return undefined for a missing or mistyped entry, as viewers
 // ignore those. The typed lookups of pdf-lib throw instead.
 
 export type OptionalObject = PDFObject | undefined;
 
-const ZLIB_HEADER_BYTES = 2;
 const MAX_CONTENT_STREAM_BYTES = 400 * MEGABYTE;
 
 /** Follows `keys` through nested dictionaries, resolving references. */
@@ -77,7 +77,7 @@ export function decodeContent(contents: OptionalObject): string {
     .join('\n');
 }
 
-function decodeStream(stream: PDFRawStream): Buffer {
+export function decodeStream(stream: PDFRawStream): Buffer {
   const filters = toElements(getEntry(stream, 'Filter')).map(toName);
   if (filters.join() !== 'FlateDecode') {
     return Buffer.from(decodePDFRawStream(stream).decode());

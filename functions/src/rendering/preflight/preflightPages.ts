@@ -5,6 +5,7 @@ import type { PrintFacts } from '../../../../core/records/printFacts';
 import { isSpotInk } from './colorSpaces';
 import { ContentScanner, type PageScan } from './contentScanner';
 import { parseEditablePdf, type EditablePdf } from './editablePdf';
+import { createImageDescriber, type EmbeddedImage } from './embeddedImages';
 import { hasFormFields, removeStaleAppearances } from './formFields';
 import { applyOutputIntent } from './outputIntent';
 import { getEntry, getInheritedEntry, toElements } from './pdfObjects';
@@ -20,6 +21,7 @@ export interface PageContent {
     PrintFacts,
     'unembeddedFonts' | 'spotInks' | 'hasOverprint' | 'usesCmyk'
   >;
+  images: EmbeddedImage[];
   imagePixelCount: number;
   contentBytes: number;
 }
@@ -30,6 +32,8 @@ export interface Preflight {
   needsFallbackFonts: boolean;
   /** An incremental update that makes PDFium draw the file as it would print. */
   update: Uint8Array;
+  /** The trailer dictionary for a further update. */
+  trailer: string;
 }
 
 /** Stops once it has scanned BATCH_CONTENT_BYTES, so `pages` may cover only the first of those requested. */
@@ -47,12 +51,19 @@ export async function preflightPages(
     refs.get(objectNumber),
   );
   const outputIntent = applyOutputIntent(pdf);
+  const describeImages = createImageDescriber(pdf, outputIntent);
   const pages: PageContent[] = [];
   while (
     pages.length < pageRefs.length &&
     sumBy(pages, page => page.contentBytes) < BATCH_CONTENT_BYTES
   ) {
-    pages.push(preflightPage(pdf, pageRefs[pages.length], outputIntent));
+    const scan = scanPage(pdf, pageRefs[pages.length], outputIntent);
+    pages.push({
+      facts: getPageFacts(scan),
+      images: describeImages([...scan.images]),
+      imagePixelCount: scan.imagePixelCount,
+      contentBytes: scan.contentBytes,
+    });
   }
   removeStaleAppearances(pdf);
   // Typed form values can be in any script.
@@ -65,19 +76,21 @@ export async function preflightPages(
     'Private',
     'AIPrivateData1',
   );
+  const update = await pdf.serializeChanges();
   return {
     pages,
     isIllustratorFile: nativeData !== undefined,
     needsFallbackFonts,
-    update: await pdf.serializeChanges(),
+    update,
+    trailer: pdf.formatNextTrailer(update),
   };
 }
 
-function preflightPage(
+function scanPage(
   { context, changedRefs }: EditablePdf,
   pageRef: PDFRef | undefined,
   outputIntent: PDFRef | null,
-): PageContent {
+): PageScan {
   const page = context.lookup(pageRef);
   if (!pageRef || !(page instanceof PDFDict)) {
     throw new SyntaxError(`Page object ${pageRef?.tag} is not a dictionary`);
@@ -89,6 +102,7 @@ function preflightPage(
     lastInks: [],
     hasOverprint: false,
     fonts: new Set(),
+    images: new Set(),
     imagePixelCount: 0,
     contentBytes: 0,
     streamCopies: new Map(),
@@ -112,19 +126,18 @@ function preflightPage(
       getEntry(appearance, 'Resources'),
     ).scanContent();
   }
+  return scan;
+}
 
+function getPageFacts(scan: PageScan): PageContent['facts'] {
   const inks = [...scan.inks];
   return {
-    imagePixelCount: scan.imagePixelCount,
-    contentBytes: scan.contentBytes,
-    facts: {
-      unembeddedFonts: toNameList(
-        [...scan.fonts].flatMap(font => getUnembeddedFontName(font) ?? []),
-      ),
-      spotInks: toNameList(inks.filter(isSpotInk)),
-      hasOverprint: scan.hasOverprint,
-      usesCmyk: !inks.every(isSpotInk),
-    },
+    unembeddedFonts: toNameList(
+      [...scan.fonts].flatMap(font => getUnembeddedFontName(font) ?? []),
+    ),
+    spotInks: toNameList(inks.filter(isSpotInk)),
+    hasOverprint: scan.hasOverprint,
+    usesCmyk: !inks.every(isSpotInk),
   };
 }
 

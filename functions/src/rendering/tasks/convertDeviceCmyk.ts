@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { drawObject, PDFDocument, scale } from '@cantoo/pdf-lib';
 import type { Size } from '../../../../core/geometry/types';
 import { getFullViewport, type Raster } from '../pageSource';
-import { getDocument, withPage, type PdfFile } from '../pdfium/document';
+import type { PdfFile } from '../pdfFile';
+import { getDocument, withPage } from '../pdfium/document';
 import { withPdfium } from '../pdfium/instance';
 import { rasterizePage } from '../pdfium/rasterizePage';
 
@@ -19,7 +20,7 @@ export async function convertDeviceCmyk(
     id: randomUUID(),
     descriptor: -1,
     sizeBytes: 0,
-    appendedBytes: await wrapInPdf(image),
+    appendedChunks: [await wrapInPdf(image)],
     needsFallbackFonts: false,
   };
   return withPdfium(pdfium =>

@@ -4,10 +4,10 @@ import { range } from 'es-toolkit/math';
 import { AppError } from '../../../../core/errors';
 import type { FileKind } from '../../../../core/records/proofs';
 import { assertPageCount } from '../pageDimensions';
+import { shareBytes, type PdfFile } from '../pdfFile';
 import {
   getDocument,
   saveNormalizedCopy,
-  type PdfFile,
   type PdfiumDocument,
 } from '../pdfium/document';
 import { hasOnlyIllustratorNotice } from '../pdfium/illustratorNotice';
@@ -33,6 +33,8 @@ export interface PreparedPdf {
   /** Of one or more pages from `firstPageIndex`. Only these may be drawn from `file`. */
   contents: PageContent[];
   file: PdfFile;
+  /** The trailer dictionary for an incremental update to `file`. */
+  trailer: string;
 }
 
 /** Runs the checks that can refuse a PDF, and reads all that precedes drawing. */
@@ -43,7 +45,7 @@ export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
     id: randomUUID(),
     descriptor: request.descriptor,
     sizeBytes: bytes.length,
-    appendedBytes: new Uint8Array(),
+    appendedChunks: [],
     needsFallbackFonts: false,
   };
   return withPdfium(async pdfium => {
@@ -66,21 +68,24 @@ export function preparePdf(request: PrepareRequest): Promise<PreparedPdf> {
         'The page holds only the Illustrator notice',
       );
     }
+    // The update and the images' offsets refer to the bytes that were preflighted.
     const replacesOriginal =
-      normalizedCopy !== null && preflight.update.length > 0;
+      normalizedCopy !== null &&
+      (preflight.update.length > 0 ||
+        preflight.pages.some(page => page.images.length > 0));
     return {
       kind,
       geometries,
       contents: preflight.pages,
+      trailer: preflight.trailer,
       file: {
         id: randomUUID(),
         descriptor: original.descriptor,
         sizeBytes: replacesOriginal ? 0 : original.sizeBytes,
-        appendedBytes: shareBytes(
-          replacesOriginal
-            ? Buffer.concat([normalizedCopy, preflight.update])
-            : preflight.update,
-        ),
+        appendedChunks: (replacesOriginal
+          ? [normalizedCopy, preflight.update]
+          : [preflight.update]
+        ).map(shareBytes),
         needsFallbackFonts: preflight.needsFallbackFonts,
       },
     };
@@ -123,11 +128,4 @@ async function runPreflight(
     preflight: await preflightPages(normalizedCopy, objectNumbers),
     normalizedCopy,
   };
-}
-
-/** Shared memory reaches each task without being copied. */
-function shareBytes(bytes: Uint8Array): Uint8Array {
-  const sharedBytes = new Uint8Array(new SharedArrayBuffer(bytes.length));
-  sharedBytes.set(bytes);
-  return sharedBytes;
 }

@@ -3,7 +3,8 @@ import type {
   PhysicalSize,
 } from '../../../../core/records/printFacts';
 import type { Raster, Viewport } from '../pageSource';
-import { getDocument, withPage, type PdfFile } from '../pdfium/document';
+import type { PdfFile } from '../pdfFile';
+import { getDocument, withPage } from '../pdfium/document';
 import { withPdfium } from '../pdfium/instance';
 import { findLowResolutionImages } from '../pdfium/lowResolutionImages';
 import { rasterizePage } from '../pdfium/rasterizePage';
