@@ -41,6 +41,8 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit'),
     {

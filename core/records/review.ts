@@ -1,4 +1,3 @@
-import type { EpochMillis } from './base';
 import type { Comment, Decision, Mark } from './feedback';
 import type { DecisionSummary, Page, Version } from './proofs';
 

@@ -23,8 +23,8 @@ interface TestFixtures {
 }
 
 export const test = base.extend<TestFixtures, { stack: StackConnection }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     ({}, provide) => provide(connectToStack(readDevSettings())),
     { scope: 'worker' },
   ],

@@ -9,5 +9,5 @@ export function getTranslator<Namespace extends FlatNamespace>(
   locale: Locale,
   namespace: Namespace,
 ): TFunction<Namespace> {
-  return i18n.getFixedT(locale, namespace) as TFunction<Namespace>;
+  return i18n.getFixedT<Namespace, undefined, Namespace>(locale, namespace);
 }
