@@ -163,6 +163,19 @@ describe('a large CMYK image with a profile', () => {
     expectColor(await renderColor(pdf), WHITE);
   });
 
+  test('is unreadable when truncated', async () => {
+    const jpeg = await keepCmyk(sharp(tiff)).jpeg().toBuffer();
+    const pdf = await createImagePdf(
+      jpeg.subarray(0, jpeg.length * 0.9),
+      () => ({ Filter: 'DCTDecode' }),
+      profile,
+    );
+
+    await expect(renderPages(pdf)).rejects.toMatchObject({
+      code: 'unreadable',
+    });
+  });
+
   test('keeps its color when surplus data prevents the conversion', async () => {
     const pdf = await createImagePdf(
       Buffer.concat([samples, Buffer.alloc(10)]),

@@ -11,7 +11,7 @@ import { replaceStreams } from './replaceStreams';
 // converted apart from others of its size, and one over the second by PDFium.
 const MAX_CONCURRENT_PAGE_PIXELS = 12_000_000;
 const MAX_CONVERTED_PAGE_PIXELS = 80_000_000;
-const CONCURRENCY = 3;
+const CONCURRENCY = 2;
 
 export interface ImageDecoder {
   /** The file to draw `page` from, with its profiled CMYK images in RGB. */
