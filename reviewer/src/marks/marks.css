@@ -98,3 +98,8 @@
     opacity: 0;
   }
 }
+
+.mark-canvas {
+  transform-origin: 0 0;
+  will-change: transform;
+}
