@@ -165,3 +165,13 @@ test('the composer stays above a keyboard that shrinks only the visual viewport'
   const { y, height } = await getCommentField(page).boundingBox();
   expect(y + height).toBeLessThanOrEqual(visibleHeight);
 });
+
+test('a new version closes the sheet that would hide its fix check', async ({
+  addVersion,
+  openReview,
+}) => {
+  const page = await openReview('Reviewer A', PHONE_CONTEXT);
+  await sendComment(page, 'Logo too small');
+  await addVersion();
+  await expect(getButton(page, 'Fix check')).toBeVisible();
+});

@@ -40,7 +40,8 @@ export function followLatestVersion(): void {
     if (useViewStore.getState().pendingVerdict === null) {
       openVersion(latestId);
     }
-    updateView({ hasNewVersionNotice: previousId !== null });
+    // On a phone, an open sheet would hide the new artwork and the Fix check button.
+    updateView({ hasNewVersionNotice: previousId !== null, panel: 'closed' });
     resumeDraft(latestId);
   });
 }
