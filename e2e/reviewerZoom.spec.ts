@@ -10,7 +10,7 @@ import {
   performTouchGesture,
   sendComment,
 } from './support/reviewerPage';
-import { test } from './support/reviewFixtures';
+import { interceptOperation, test } from './support/reviewFixtures';
 
 async function getPagePoint(page: Page, windowPoint: Point) {
   const { x, y, width, height } = await getPageBox(page);
@@ -128,4 +128,19 @@ test('a crowded page draws its marks on a canvas only while it moves', async ({
   expect(hasDrawnPixels).toBe(true);
   await expect(page.locator('canvas')).toHaveCount(0);
   await expect(getButton(page, 'Comment 120')).toBeVisible();
+});
+
+test('a failed tile request is reported and can be retried', async ({
+  openReview,
+}) => {
+  const page = await openReview('Reviewer A', { deviceScaleFactor: 2 });
+  await interceptOperation(page, 'getTiles', route =>
+    route.fulfill({ status: 429, json: { code: 'rate-limited' } }),
+  );
+  await page.locator('.page-frame').dblclick();
+  await expect(page.getByRole('alert')).toContainText('Full detail');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await getButton(page, 'Retry').click();
+  await expect(page.locator('.tile-layer img').first()).toBeAttached();
 });

@@ -8,6 +8,7 @@ import { Spinner } from '../components/Spinner';
 import { markPageOpened } from '../review/openedPages';
 import { ImageLayer } from './ImageLayer';
 import { PagePreloader } from './PagePreloader';
+import { TileFailure } from './TileFailure';
 import { TileLayer } from './TileLayer';
 import { useImageLoad } from './useImageLoad';
 import { useViewport } from './viewportContext';
@@ -55,6 +56,7 @@ export function PageFrame({ page, children }: PageFrameProps): ReactNode {
           <Spinner label={t('loading')} />
         </div>
       )}
+      <TileFailure pageId={page.id} />
       {image.status === 'failed' && (
         <div className="page-error floating" role="alert">
           {t('viewer:pages.loadFailed')}

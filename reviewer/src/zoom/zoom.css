@@ -89,3 +89,9 @@
     display: block;
   }
 }
+
+.tile-failure.banner {
+  position: absolute;
+  inset: 0 0 auto;
+  background: var(--color-surface);
+}

@@ -1,11 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TileAddress } from '../../../core/geometry/tileGrid';
 import { MINUTE_MS } from '../../../core/limits';
 import type { Page } from '../../../core/records/proofs';
 import { createTileLoader } from '../../api/tiles';
 import { useCache } from '../../context/CacheContext';
 import { useServices } from '../../context/ServicesContext';
+import { showErrorToast } from '../../utils/toasts';
 
 export interface LoadedTile extends TileAddress {
   uri: string;
@@ -19,6 +21,7 @@ export function useDetailTiles(
   page: Page,
   tiles: readonly TileAddress[],
 ): LoadedTile[] {
+  const { t } = useTranslation('viewer');
   const { backend } = useServices();
   const { imageCache, queryClient } = useCache();
   const tileLoader = useMemo(
@@ -37,11 +40,18 @@ export function useDetailTiles(
     });
   }
 
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: ['tiles', page.id, tiles],
     queryFn: () => Promise.all(tiles.map(loadTile)),
     placeholderData: keepPreviousData,
     retry: false,
   });
+
+  useEffect(() => {
+    if (isError) {
+      showErrorToast(t('pages.detailFailed'));
+    }
+  }, [isError, t]);
+
   return data ?? [];
 }
