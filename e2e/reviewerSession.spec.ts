@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '../core/limits';
+import { postComment } from '../dev/clients/feedbackActions';
 import { createTextPdf } from '../dev/fixtures/pdfs';
 import {
   getButton,
@@ -10,6 +11,7 @@ import {
 import {
   interceptOperation,
   isOperation,
+  suspendPolling,
   test,
 } from './support/reviewFixtures';
 
@@ -144,4 +146,20 @@ test('a link without a ready version shows the artwork once it has one', async (
   await expect(page.getByText('This proof is being prepared.')).toBeVisible();
   await addVersion();
   await expect(page.locator('[data-status="loaded"]')).toBeVisible();
+});
+
+test('a page whose cursor has expired reloads its state', async ({
+  owner,
+  proof,
+  openReview,
+}) => {
+  const page = await openReview();
+  await suspendPolling(page);
+  await postComment(owner, proof, 'Written while the tab was hidden');
+  await interceptOperation(page, 'pollReviewChanges', route =>
+    route.fulfill({ json: { result: 'stale-cursor' } }),
+  );
+  await expect(
+    page.getByText('Written while the tab was hidden'),
+  ).toBeVisible();
 });

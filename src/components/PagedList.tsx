@@ -43,7 +43,7 @@ export default function PagedList<Item extends { id: string }>({
       refreshControl={
         <RefreshControl
           refreshing={paging.isRefreshing}
-          onRefresh={paging.refresh}
+          onRefresh={paging.refreshList}
           tintColor={colors.textSecondary}
           colors={[colors.text]}
           progressBackgroundColor={colors.surfaceRaised}

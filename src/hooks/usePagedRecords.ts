@@ -14,7 +14,7 @@ import { useRecords, type RecordOptions } from './useRecords';
 export interface Paging {
   isRefreshing: boolean;
   isLoadingMore: boolean;
-  refresh: () => void;
+  refreshList: () => void;
   loadMore: () => void;
 }
 
@@ -35,7 +35,7 @@ export function usePagedRecords<Name extends OwnerCollectionName>(
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isLoadingMore, setIsLoadingMore] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     const { error } = await query.refetch();
     setIsRefreshing(false);
@@ -57,7 +57,7 @@ export function usePagedRecords<Name extends OwnerCollectionName>(
     paging: {
       isRefreshing: isRefreshing && isOnline,
       isLoadingMore: isLoadingMore && isOnline,
-      refresh: () => void refresh(),
+      refreshList: () => void refreshList(),
       loadMore: () => void loadMore(),
     },
   };

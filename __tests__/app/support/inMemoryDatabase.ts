@@ -62,11 +62,11 @@ export function createInMemoryDatabase() {
 
   const watchRecords: Backend['watchRecords'] = (query, onRecords, onError) => {
     let previousRecords: unknown;
-    function listener() {
+    function deliverRecords() {
       const error = errorByCollection.get(query.collection);
       const records = runQuery(query);
       if (error) {
-        listeners.delete(listener);
+        listeners.delete(deliverRecords);
         onError(error);
       } else if (!isEqual(records, previousRecords)) {
         previousRecords = records;
@@ -77,9 +77,9 @@ export function createInMemoryDatabase() {
         onRecords(records);
       }
     }
-    listeners.add(listener);
+    listeners.add(deliverRecords);
     notifyListeners();
-    return () => listeners.delete(listener);
+    return () => listeners.delete(deliverRecords);
   };
 
   return {

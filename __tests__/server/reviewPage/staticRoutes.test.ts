@@ -10,12 +10,6 @@ test('a hashed asset is compressed and immutable', async () => {
   expect(headers.get('cache-control')).toContain('immutable');
 });
 
-test('the health check answers 204 and is never cached', async () => {
-  const response = await fetch(`${server.url}/health`);
-  expect(response.status).toBe(204);
-  expect(response.headers.get('cache-control')).toBe('no-store');
-});
-
 test("the account deletion page is in the browser's language", async () => {
   const response = await fetch(`${server.url}/delete-account`, {
     headers: { 'Accept-Language': 'pl' },

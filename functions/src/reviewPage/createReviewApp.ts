@@ -38,7 +38,6 @@ export function createReviewApp(
     next();
   });
 
-  app.get('/health', (_request, response) => response.sendStatus(204));
   app.get('/translations/:locale', sendTranslations);
   app.get('/delete-account', (request, response) =>
     sendDeleteAccountPage(site, request, response),
