@@ -2,9 +2,9 @@ import { AppError } from '../../../core/errors';
 import type { ParsedInput } from '../../../core/operations';
 import { getCollection } from '../database/collections';
 import { recordChange } from '../links/link';
-import { requireFile } from '../operations/access';
 import type { OwnerCaller } from '../operations/callers';
 import type { BaseServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 
 /** Allowed on earlier versions too: the fix check resolves the previous version's threads. */
 export async function setThreadResolved(
@@ -24,10 +24,13 @@ export async function setThreadResolved(
         `Thread ${threadId} does not exist for this caller`,
       );
     }
-    const fileReference = getCollection(firestore, 'files').doc(
-      comments[0].data().fileId,
+    const { fileId } = comments[0].data();
+    const file = await readAccessibleFile(
+      firestore,
+      transaction,
+      caller,
+      fileId,
     );
-    const file = requireFile(caller, await transaction.get(fileReference));
     for (const comment of comments) {
       transaction.update(comment.ref, { resolved });
     }

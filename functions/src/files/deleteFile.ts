@@ -3,8 +3,8 @@ import type { ParsedInput } from '../../../core/operations';
 import { getCollection, getRecords } from '../database/collections';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { removeFile } from './fileWrites';
-import { readOwnedFile } from './ownerRecords';
 import { getCountedBytes } from './usage';
 
 export async function deleteFile(
@@ -14,7 +14,12 @@ export async function deleteFile(
 ): Promise<null> {
   const { firestore } = services;
   await firestore.runTransaction(async transaction => {
-    const file = await readOwnedFile(firestore, transaction, caller, fileId);
+    const file = await readAccessibleFile(
+      firestore,
+      transaction,
+      caller,
+      fileId,
+    );
     const [versions, uploads] = await Promise.all([
       transaction.get(
         getCollection(firestore, 'versions').where('fileId', '==', fileId),

@@ -3,8 +3,9 @@ import { AppError } from '../../../core/errors';
 import type { User } from '../../../core/records/accounts';
 import type { ProofFile, Version } from '../../../core/records/proofs';
 import { getCollection } from '../database/collections';
-import { requireFile, requireRecord } from '../operations/access';
+import { requireRecord } from '../operations/access';
 import type { OwnerCaller } from '../operations/callers';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 
 export interface FileAndVersion {
   file: ProofFile;
@@ -25,16 +26,6 @@ export async function readUser(
   return user;
 }
 
-export async function readOwnedFile(
-  firestore: Firestore,
-  transaction: Transaction,
-  caller: OwnerCaller,
-  fileId: string,
-): Promise<ProofFile> {
-  const reference = getCollection(firestore, 'files').doc(fileId);
-  return requireFile(caller, await transaction.get(reference));
-}
-
 export async function readOwnedVersion(
   firestore: Firestore,
   transaction: Transaction,
@@ -43,7 +34,7 @@ export async function readOwnedVersion(
 ): Promise<FileAndVersion> {
   const reference = getCollection(firestore, 'versions').doc(versionId);
   const version = requireRecord(caller, await transaction.get(reference));
-  const file = await readOwnedFile(
+  const file = await readAccessibleFile(
     firestore,
     transaction,
     caller,

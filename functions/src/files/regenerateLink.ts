@@ -2,8 +2,8 @@ import type { OperationResult, ParsedInput } from '../../../core/operations';
 import { createLink, createShareToken, getLinkReference } from '../links/link';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { updateFile } from './fileWrites';
-import { readOwnedFile } from './ownerRecords';
 
 export async function regenerateLink(
   services: ApiServices,
@@ -13,7 +13,12 @@ export async function regenerateLink(
   const { firestore } = services;
   const shareToken = createShareToken();
   await firestore.runTransaction(async transaction => {
-    const file = await readOwnedFile(firestore, transaction, caller, fileId);
+    const file = await readAccessibleFile(
+      firestore,
+      transaction,
+      caller,
+      fileId,
+    );
     transaction.delete(getLinkReference(firestore, file.shareToken));
     createLink(firestore, transaction, { ...file, shareToken });
     updateFile(services, transaction, file, { shareToken });

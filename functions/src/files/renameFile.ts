@@ -4,8 +4,8 @@ import { getCollection } from '../database/collections';
 import { recordChange } from '../links/link';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { updateFile } from './fileWrites';
-import { readOwnedFile } from './ownerRecords';
 
 export async function renameFile(
   services: ApiServices,
@@ -14,7 +14,12 @@ export async function renameFile(
 ): Promise<null> {
   const { firestore } = services;
   await firestore.runTransaction(async transaction => {
-    const file = await readOwnedFile(firestore, transaction, caller, fileId);
+    const file = await readAccessibleFile(
+      firestore,
+      transaction,
+      caller,
+      fileId,
+    );
     const activity = await transaction.get(
       getCollection(firestore, 'activity')
         .where('fileId', '==', fileId)

@@ -1,8 +1,9 @@
 import type { ParsedInput } from '../../../core/operations';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { updateFile } from './fileWrites';
-import { readOwnedFile, readUser } from './ownerRecords';
+import { readUser } from './ownerRecords';
 import { assertWithinQuota } from './usage';
 
 export async function restoreFile(
@@ -13,7 +14,12 @@ export async function restoreFile(
   const { firestore } = services;
   await firestore.runTransaction(async transaction => {
     const user = await readUser(firestore, transaction, caller);
-    const file = await readOwnedFile(firestore, transaction, caller, fileId);
+    const file = await readAccessibleFile(
+      firestore,
+      transaction,
+      caller,
+      fileId,
+    );
     if (file.state === 'archived') {
       assertWithinQuota(services, user, { action: 'restore-file' });
       updateFile(services, transaction, file, { state: 'active' });

@@ -2,8 +2,9 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../core/errors';
 import type { ProofFile, Version } from '../../../core/records/proofs';
 import { getCollection } from '../database/collections';
-import { requireFile, requireReadyVersion } from '../operations/access';
+import { requireReadyVersion } from '../operations/access';
 import type { Caller } from '../operations/callers';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 
 export interface VersionContext {
   file: ProofFile;
@@ -21,11 +22,11 @@ export async function readVersionContext(
     caller,
     await transaction.get(getCollection(firestore, 'versions').doc(versionId)),
   );
-  const file = requireFile(
+  const file = await readAccessibleFile(
+    firestore,
+    transaction,
     caller,
-    await transaction.get(
-      getCollection(firestore, 'files').doc(version.fileId),
-    ),
+    version.fileId,
   );
   return { file, version };
 }

@@ -1,10 +1,9 @@
 import { AppError } from '../../../core/errors';
 import type { ParsedInput } from '../../../core/operations';
 import type { ReviewerIdentity } from '../../../core/records/review';
-import { getCollection } from '../database/collections';
-import { requireFile } from '../operations/access';
 import type { LinkCaller } from '../operations/callers';
 import type { BaseServices } from '../services';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { consumeWriteLimit } from './consumeWriteLimit';
 import { getReviewerReference } from './reviewers';
 
@@ -22,10 +21,7 @@ export async function setReviewerName(
 
   const reference = getReviewerReference(firestore, fileId, cookieId);
   await firestore.runTransaction(async transaction => {
-    requireFile(
-      caller,
-      await transaction.get(getCollection(firestore, 'files').doc(fileId)),
-    );
+    await readAccessibleFile(firestore, transaction, caller, fileId);
     const existingReviewer = (await transaction.get(reference)).data();
     transaction.set(reference, {
       id: reference.id,

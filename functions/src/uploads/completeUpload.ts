@@ -8,12 +8,13 @@ import type { Upload } from '../../../core/records/proofs';
 import { getCollection } from '../database/collections';
 import { assertAcceptsVersion } from '../files/fileChecks';
 import { insertFile, updateFile } from '../files/fileWrites';
-import { readOwnedFile, readUser } from '../files/ownerRecords';
+import { readUser } from '../files/ownerRecords';
 import { assertWithinQuota } from '../files/usage';
 import { recordChange } from '../links/link';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
 import { getStagingKey } from '../storage/objectKeys';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { insertVersion } from './insertVersion';
 
 /** How long a repeated request is recognized. */
@@ -30,7 +31,12 @@ async function startProcessing(
   const user = await readUser(firestore, transaction, caller);
   const file = upload.createsFile
     ? null
-    : await readOwnedFile(firestore, transaction, caller, upload.targetFileId);
+    : await readAccessibleFile(
+        firestore,
+        transaction,
+        caller,
+        upload.targetFileId,
+      );
   const readyVersionCount = file?.latestVersionNo ?? 0;
   assertWithinQuota(
     services,

@@ -11,11 +11,12 @@ import type { ProofFile, Upload } from '../../../core/records/proofs';
 import { getCollection, getRecords } from '../database/collections';
 import { deriveId } from '../database/ids';
 import { assertAcceptsVersion } from '../files/fileChecks';
-import { readOwnedFile, readUser } from '../files/ownerRecords';
+import { readUser } from '../files/ownerRecords';
 import { assertWithinQuota } from '../files/usage';
 import type { OwnerCaller } from '../operations/callers';
 import type { ApiServices } from '../services';
 import { getStagingKey } from '../storage/objectKeys';
+import { readAccessibleFile } from '../operations/readAccessibleFile';
 import { consumeUploadLimit } from './consumeUploadLimit';
 import { findBlockingReservations } from './findBlockingReservations';
 
@@ -31,7 +32,7 @@ async function resolveTargetFile(
   if (target.type === 'new-file') {
     return { id: randomUUID(), name: target.name, latestVersionNo: 0 };
   }
-  const file = await readOwnedFile(
+  const file = await readAccessibleFile(
     firestore,
     transaction,
     caller,
